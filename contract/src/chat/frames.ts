@@ -1,0 +1,2 @@
+export const chatClientFrames = {};
+export interface ChatServerFrames {}

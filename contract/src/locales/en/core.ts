@@ -1,0 +1,36 @@
+export const refusals = {
+  invalid: 'Some fields need another look.',
+  unreadable_request: 'The request could not be read.',
+  too_large: 'That is too large to send.',
+  signed_out: 'Please sign in again.',
+  wrong_role: "Your account can't do that.",
+  not_found: "We couldn't find that. It may have been removed.",
+  too_many_requests: 'Too many requests. Wait a minute and try again.',
+  server_error: 'Something went wrong on our side.',
+  code_wrong: 'That code is wrong or has expired.',
+  code_tries_used: 'Too many wrong codes. Try again in 15 minutes.',
+  code_sends_used: 'Too many codes requested. Try again in 15 minutes.',
+  code_not_sent:
+    "We couldn't email your code. Check the address and try again.",
+};
+
+export const problems = {
+  required: 'Fill this in.',
+  invalid: "This isn't valid.",
+  choose: 'Choose one of the options.',
+  choose_some: 'Choose at least one.',
+  too_short: 'Use at least {{min, number}} characters.',
+  too_long: 'Use {{max, number}} characters or fewer.',
+  too_small: 'Use {{min, number}} or more.',
+  too_big: 'Use {{max, number}} or less.',
+  over_limit: 'No more than {{max, number}} are allowed.',
+  unreadable: "This has a character that can't be saved. Type it again.",
+  whole_number: 'Use a whole number.',
+  dollars: 'Write the amount like 68 or 1,068.50.',
+  email: 'Write the address like name@example.com.',
+  date: 'Choose a real date.',
+  time: 'Choose a time.',
+  time_zone: "That isn't a known time zone.",
+  cursor: "This page marker isn't valid. Load the list again.",
+  code: 'The code has six digits.',
+};

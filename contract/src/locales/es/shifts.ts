@@ -1,0 +1,5 @@
+import type * as en from '../en/shifts';
+
+export const refusals: typeof en.refusals = {};
+
+export const problems: typeof en.problems = {};
