@@ -1,0 +1,68 @@
+create extension if not exists btree_gist;
+
+create type application_status as enum (
+  'applied', 'shortlisted', 'offered', 'accepted', 'declined', 'rejected', 'withdrawn', 'cancelled'
+);
+create type closed_reason as enum (
+  'withdrew', 'declined', 'not_selected', 'position_filled', 'offer_expired', 'shift_started', 'shift_cancelled',
+  'booked_elsewhere', 'called_out', 'released', 'license_expired', 'account_revoked', 'account_deleted'
+);
+
+create table applications (
+  id uuid primary key default gen_random_uuid(),
+  shift_id uuid not null references shifts,
+  facility_id uuid not null references facilities,
+  clinician_id uuid not null references clinicians,
+  note text,
+  status application_status not null,
+  closed_reason closed_reason,
+  offered_at timestamptz,
+  offer_expires_at timestamptz,
+  -- The posting's revision when the offer was made.
+  offered_revision integer,
+  created_at timestamptz not null,
+  updated_at timestamptz not null,
+  unique (shift_id, clinician_id)
+);
+create index on applications (clinician_id, updated_at);
+create index on applications (facility_id, status, created_at);
+create index on applications (offer_expires_at) where status = 'offered';
+
+create table application_steps (
+  id bigint generated always as identity primary key,
+  application_id uuid not null references applications on delete cascade,
+  status application_status not null,
+  closed_reason closed_reason,
+  taken_at timestamptz not null
+);
+create index on application_steps (application_id);
+
+create type booking_status as enum ('booked', 'cancelled', 'no_show');
+create type booking_answer as enum ('confirmed', 'late');
+
+-- One working day of an accepted application.
+create table bookings (
+  id uuid primary key default gen_random_uuid(),
+  application_id uuid not null references applications on delete cascade,
+  shift_id uuid not null references shifts,
+  facility_id uuid not null references facilities,
+  clinician_id uuid not null references clinicians,
+  date date not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null,
+  break_minutes smallint not null,
+  -- Null for a full-time role.
+  rate_cents integer,
+  status booking_status not null default 'booked',
+  closed_reason closed_reason,
+  -- When she accepted, or the time last changed. A reminder already due by then is skipped.
+  scheduled_at timestamptz not null,
+  answer booking_answer,
+  late_minutes smallint,
+  constraint bookings_never_overlap
+    exclude using gist (clinician_id with =, tstzrange(starts_at, ends_at) with &&) where (status = 'booked')
+);
+create index on bookings (application_id, date);
+create index on bookings (shift_id, date);
+create index on bookings (clinician_id, starts_at);
+create index on bookings (starts_at) where status = 'booked';
