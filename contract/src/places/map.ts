@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { problem, wholeNumber } from '../core';
+import { point } from './address';
+
+/** The longest side of a map box. A 4K screen at the widest zoom needs 44 degrees. */
+export const maxBoxDegrees = 48;
+
+const isSide = (from: number, to: number): boolean =>
+  from < to && to - from <= maxBoxDegrees;
+
+/** Whole degrees, so that nearby views share one cached answer and no request gives away a home. */
+export const mapBox = z
+  .object({
+    west: wholeNumber(-180, 180),
+    south: wholeNumber(-90, 90),
+    east: wholeNumber(-180, 180),
+    north: wholeNumber(-90, 90),
+  })
+  .refine((box) => isSide(box.west, box.east) && isSide(box.south, box.north), {
+    error: problem('map_box'),
+    path: ['east'],
+  });
+export type MapBox = z.output<typeof mapBox>;
+
+/** Lines or closed rings, each a list of `[lng, lat]`. */
+const paths = z.array(z.array(z.tuple([z.number(), z.number()])));
+export type MapPaths = z.infer<typeof paths>;
+
+const town = point.extend({ name: z.string(), population: z.number() });
+export type Town = z.infer<typeof town>;
+
+export const mapData = z.object({
+  land: paths,
+  lakes: paths,
+  stateLines: paths,
+  countyLines: paths,
+  /** Largest first. */
+  towns: z.array(town),
+});
+export type MapData = z.infer<typeof mapData>;
