@@ -31,6 +31,8 @@ export type Town = z.infer<typeof town>;
 
 export const mapData = z.object({
   land: paths,
+  /** The land of Canada and Mexico. */
+  abroad: paths,
   lakes: paths,
   stateLines: paths,
   countyLines: paths,
