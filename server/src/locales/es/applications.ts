@@ -1,0 +1,3 @@
+import type * as en from '../en/applications';
+
+export const applications: typeof en.applications = {};

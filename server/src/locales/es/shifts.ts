@@ -1,0 +1,3 @@
+import type * as en from '../en/shifts';
+
+export const shifts: typeof en.shifts = {};
