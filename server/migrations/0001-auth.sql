@@ -12,6 +12,7 @@ create table users (
   created_at timestamptz not null
 );
 create index on users (role) where role = 'admin';
+comment on column users.language is '@type Language from core';
 
 -- One row an address. Its times outlive the code, so a resend resets no limit.
 create table sign_in_codes (

@@ -1,0 +1,28 @@
+import pg from 'pg';
+import { createScratchDatabase } from '../../dev/database';
+
+/** One database for a test worker. Emptying it between tests is far quicker than making a new one. */
+export async function createTestDatabase() {
+  const database = await createScratchDatabase('test');
+  const query = async (statement: string) => {
+    const client = new pg.Client(database.url);
+    await client.connect();
+    return client.query(statement).finally(() => client.end());
+  };
+  await query(`alter database ${database.name} set synchronous_commit = off`);
+  const { rows } = await query(
+    "select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'",
+  );
+  const deletions = rows.map(
+    ({ tablename }) => `no_${tablename} as (delete from ${tablename})`,
+  );
+  return {
+    ...database,
+    empty: () =>
+      query(
+        `with ${deletions.join(', ')} delete from graphile_worker._private_jobs`,
+      ),
+  };
+}
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
