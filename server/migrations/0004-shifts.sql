@@ -7,7 +7,7 @@ create table shifts (
   type shift_type not null,
   disciplines text[] not null,
   specialty text not null,
-  -- The schedule as typed, on the facility's wall clock.
+  -- The first and last working days and their hours, on the facility's wall clock.
   first_date date not null,
   last_date date not null,
   weekdays smallint[] not null,
@@ -40,13 +40,18 @@ create table shifts (
   check (filled between 0 and headcount),
   check ((type = 'full_time') = (rate_cents is null))
 );
-create index on shifts (facility_id, starts_at);
+comment on column shifts.disciplines is '@type Discipline[] from core';
+comment on column shifts.specialty is '@type Specialty from core';
+create index on shifts (facility_id, starts_at, id);
+create index shifts_live on shifts (facility_id, starts_at, id) where status in ('open', 'filled');
 create index on shifts (ends_at) where status in ('open', 'filled');
 
 create table shift_days (
   shift_id uuid not null references shifts on delete cascade,
+  facility_id uuid not null references facilities,
   date date not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
   primary key (shift_id, date)
 );
+create index on shift_days (facility_id, date, starts_at, shift_id);

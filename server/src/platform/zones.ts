@@ -1,3 +1,4 @@
+import { Temporal } from '@js-temporal/polyfill';
 import type { LocalMoment } from '@mendshift/contract/core';
 
 // Making a formatter costs far more than using one, and lists convert many instants.
@@ -34,4 +35,25 @@ export function localMoment(instant: Date, timeZone: string): LocalMoment {
     timeZone,
     zoneLabel: timeZoneName ?? timeZone,
   };
+}
+
+/** When a zone's wall clock shows a date and time: never in the hour that the clocks skip, and twice in the hour that they repeat. */
+export function instantsAt(
+  date: string,
+  time: string,
+  timeZone: string,
+): Date[] {
+  const wallClock = Temporal.PlainDateTime.from(`${date}T${time}`);
+  const earlier = wallClock.toZonedDateTime(timeZone, {
+    disambiguation: 'earlier',
+  });
+  const later = wallClock.toZonedDateTime(timeZone, {
+    disambiguation: 'later',
+  });
+  if (earlier.epochMilliseconds === later.epochMilliseconds)
+    return [new Date(earlier.epochMilliseconds)];
+  const repeated = earlier.toPlainDateTime().equals(wallClock);
+  return repeated
+    ? [new Date(earlier.epochMilliseconds), new Date(later.epochMilliseconds)]
+    : [];
 }

@@ -1,0 +1,74 @@
+import { payCents, toDollars } from '@mendshift/contract/core';
+import type { Shift } from '@mendshift/contract/shifts';
+import { sql } from 'kysely';
+import { localMoment } from '#platform/zones';
+
+/** What `toShift` needs, in a query that joins `shifts as s` and `facilities as f`. */
+export const shiftColumns = sql`
+  s.id, s.facility_id, s.type, s.disciplines, s.specialty, s.first_date, s.last_date, s.weekdays, s.start_time, s.end_time,
+  s.starts_at, s.ends_at, s.break_minutes, s.day_count, s.paid_minutes, s.rate_cents, s.salary_min_cents, s.salary_max_cents,
+  s.headcount, s.filled, s.urgent, s.description, s.requirements, s.status, s.revision, s.updated_at,
+  json_build_object(
+    'id', f.id, 'name', f.name, 'type', f.type, 'city', f.city, 'state', f.state, 'lat', f.lat, 'lng', f.lng,
+    'timeZone', f.time_zone, 'ratingAvg', f.rating_avg, 'ratingCount', f.rating_count
+  ) as facility`;
+
+type Derived =
+  | 'start'
+  | 'end'
+  | 'date'
+  | 'endDate'
+  | 'timeZone'
+  | 'zoneLabel'
+  | 'hourlyRate'
+  | 'salaryMin'
+  | 'salaryMax'
+  | 'estimatedTotal'
+  | 'updatedAt';
+
+export interface ShiftRow extends Omit<Shift, Derived> {
+  firstDate: string;
+  lastDate: string;
+  startsAt: Date;
+  endsAt: Date;
+  rateCents: number | null;
+  salaryMinCents: number | null;
+  salaryMaxCents: number | null;
+  updatedAt: Date;
+}
+
+const inDollars = (cents: number | null): number | null =>
+  cents === null ? null : toDollars(cents);
+
+export function toShift({
+  firstDate,
+  lastDate,
+  startsAt,
+  endsAt,
+  rateCents,
+  salaryMinCents,
+  salaryMaxCents,
+  updatedAt,
+  ...row
+}: ShiftRow): Shift {
+  const { at, timeZone, zoneLabel } = localMoment(
+    startsAt,
+    row.facility.timeZone,
+  );
+  return {
+    ...row,
+    start: at,
+    end: endsAt.toISOString(),
+    date: firstDate,
+    endDate: lastDate,
+    timeZone,
+    zoneLabel,
+    hourlyRate: inDollars(rateCents),
+    salaryMin: inDollars(salaryMinCents),
+    salaryMax: inDollars(salaryMaxCents),
+    estimatedTotal: inDollars(
+      rateCents && payCents(rateCents, row.paidMinutes),
+    ),
+    updatedAt: updatedAt.toISOString(),
+  };
+}
