@@ -1,0 +1,44 @@
+import '@/services/runtime';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { persistStore } from 'redux-persist';
+import { restoreSession } from '@/features/auth/restoreSession';
+import { createStore } from '@/redux/store';
+import { watchConnectivity } from '@/services/connectivity';
+import { http } from '@/services/http';
+import type { PushChannel } from '@/services/push';
+import { serverAddress } from '@/services/serverAddress';
+import { createSocket } from '@/services/socket';
+import { App } from './App';
+import { Splash } from './Splash';
+
+interface StartOptions {
+  push: PushChannel | null;
+  serverUrl?: string;
+}
+
+export function startApp({
+  push,
+  serverUrl = serverAddress(),
+}: StartOptions): void {
+  const origin = serverUrl.replace(/\/+$/, '');
+  const socket = createSocket(`${origin.replace(/^http/, 'ws')}/api/socket`);
+  const services = { serverUrl: origin, socket, push };
+  const store = createStore();
+
+  void preventAutoHideAsync();
+  http.defaults.baseURL = `${origin}/api`;
+  watchConnectivity(store.dispatch, socket);
+  const restored = new Promise<void>((resolve) =>
+    persistStore(store, null, resolve),
+  ).then(() => restoreSession(store));
+
+  registerRootComponent(function Root(): ReactNode {
+    return (
+      <Splash until={restored}>
+        <App store={store} services={services} />
+      </Splash>
+    );
+  });
+}

@@ -1,0 +1,14 @@
+import type { Role, ScreenName } from '@mendshift/contract/core';
+
+/** Each role's tabs. The first is its home. */
+export const tabsByRole = {
+  clinician: ['Find', 'MyShifts', 'Chat', 'Alerts', 'Profile'],
+  facility: ['Schedule', 'Applicants', 'Chat', 'Alerts', 'Facility'],
+  admin: ['Queue', 'Accounts', 'Alerts', 'Settings'],
+} as const satisfies Record<Role, ScreenName[]>;
+
+export type TabName = (typeof tabsByRole)[Role][number];
+
+export function isTabOf(role: Role, name: string): name is TabName {
+  return tabsByRole[role].some((tab) => tab === name);
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const lastFeedSlice = createSlice({
+  name: 'lastFeed',
+  initialState: {},
+  reducers: {},
+});

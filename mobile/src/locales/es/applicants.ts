@@ -1,0 +1,3 @@
+import type { applicants as en } from '../en/applicants';
+
+export const applicants: typeof en = {};

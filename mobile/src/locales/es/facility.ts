@@ -1,0 +1,3 @@
+import type { facility as en } from '../en/facility';
+
+export const facility: typeof en = {};

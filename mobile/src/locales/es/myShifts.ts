@@ -1,0 +1,3 @@
+import type { myShifts as en } from '../en/myShifts';
+
+export const myShifts: typeof en = {};

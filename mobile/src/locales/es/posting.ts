@@ -1,0 +1,3 @@
+import type { posting as en } from '../en/posting';
+
+export const posting: typeof en = {};

@@ -1,0 +1,3 @@
+import type { preferences as en } from '../en/preferences';
+
+export const preferences: typeof en = {};

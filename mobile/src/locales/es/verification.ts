@@ -1,0 +1,3 @@
+import type { verification as en } from '../en/verification';
+
+export const verification: typeof en = {};

@@ -1,0 +1,21 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { sessionSlice, signedOut } from '@/features/auth/sessionSlice';
+import { lastFeedSlice } from '@/features/shifts/lastFeedSlice';
+import { api } from '@/services/api';
+import { deviceSlice } from './deviceSlice';
+
+const slices = combineSlices(api, deviceSlice, sessionSlice, lastFeedSlice);
+
+export type RootState = ReturnType<typeof slices>;
+
+/** Signing out resets every slice but the device's. The API's cache resets itself, with its requests under way. */
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  const kept =
+    state && signedOut.match(action)
+      ? { device: state.device, api: state.api }
+      : state;
+  return slices(kept, action);
+}
