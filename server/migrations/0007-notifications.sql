@@ -1,5 +1,26 @@
 create type channel as enum ('email', 'push');
 
+-- It goes into every email, and can do nothing but switch email off.
+alter table users add unsubscribe_token uuid not null unique default gen_random_uuid();
+
+-- Someone with no row has the defaults.
+create table notification_settings (
+  user_id uuid primary key references users on delete cascade,
+  email_topics_off text[] not null default '{}',
+  push_topics_off text[] not null default '{}',
+  quiet_from time,
+  quiet_to time,
+  wake_for_urgent boolean not null default true,
+  digest_at time,
+  reminder_lead_minutes smallint check (reminder_lead_minutes between 30 and 2880),
+  -- A reminder that was already due by then is skipped.
+  reminder_lead_set_at timestamptz,
+  check ((quiet_from is null) = (quiet_to is null)),
+  check ((reminder_lead_minutes is null) = (reminder_lead_set_at is null))
+);
+comment on column notification_settings.email_topics_off is '@type Topic[] from notifications';
+comment on column notification_settings.push_topics_off is '@type Topic[] from notifications';
+
 create table push_tokens (
   token text primary key,
   session_id uuid not null unique references sessions on delete cascade,
@@ -7,6 +28,7 @@ create table push_tokens (
   platform text not null check (platform in ('ios', 'android'))
 );
 create index on push_tokens (user_id);
+comment on column push_tokens.platform is '@type PushPlatform from notifications';
 
 -- Something that happened, with all that its message needs.
 create table events (
@@ -16,10 +38,12 @@ create table events (
   key text unique,
   data jsonb not null,
   created_at timestamptz not null,
-  expires_at timestamptz not null,
+  expires_at timestamptz,
   retracted_because text
 );
 create index on events (ref_id);
+create index on events (created_at);
+comment on column events.retracted_because is '@type StaleReason | null from notifications';
 
 -- The inbox.
 create table notifications (
@@ -30,14 +54,43 @@ create table notifications (
   read_at timestamptz,
   unique (event_id, user_id)
 );
-create index on notifications (user_id, id);
+-- A fan-out touches a page of this for each person, so the one index serves the list, its filters and the unread count.
+create index on notifications (user_id, id) include (event_id, read_at);
 
+-- What is to become of a notification on one channel, and then what did.
 create table deliveries (
-  notification_id bigint not null references notifications on delete cascade,
+  notification_id bigint not null,
+  -- Null once settled. While a sender holds the row, the end of its lease.
+  due_at timestamptz,
+  settled_at timestamptz,
+  failing_since timestamptz,
+  user_id uuid not null,
   channel channel not null,
   priority smallint not null,
-  due_at timestamptz,
-  attempts smallint not null default 0,
-  outcome text,
+  failures smallint not null default 0,
+  -- Someone's held messages that fall due together go as one.
+  held boolean not null default false,
+  status text not null,
   primary key (notification_id, channel)
 );
+create index on deliveries (channel, priority, due_at, notification_id) where due_at is not null;
+create index on deliveries (user_id) where held and due_at is not null;
+comment on column deliveries.status is '@type DeliveryStatus from notifications';
+
+-- In place of a foreign key, which would check each row of a fan-out against one written by the same statement.
+create function delete_deliveries() returns trigger language plpgsql as $$
+begin
+  delete from deliveries where notification_id = any (array(select id from deleted));
+  return null;
+end $$;
+create trigger delete_deliveries after delete on notifications
+  referencing old table as deleted for each statement execute function delete_deliveries();
+
+-- How many alerts of one kind a person has had in the ten minutes that began with the first.
+create table alert_bursts (
+  user_id uuid not null,
+  kind text not null,
+  ends_at timestamptz not null,
+  alerts integer not null,
+  primary key (kind, user_id)
+) with (fillfactor = 50);
