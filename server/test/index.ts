@@ -1,6 +1,6 @@
-import { test as base, expect } from 'vitest';
+import { test as base } from 'vitest';
 import { createTestDatabase, type TestDatabase } from './database';
-import { World } from './world';
+import type { World } from './world';
 
 export type { Person } from './person';
 export type { World };
@@ -14,13 +14,5 @@ export const test = base.extend<{ database: TestDatabase; world: World }>({
     },
     { scope: 'worker' },
   ],
-  world: async ({ database }, provide) => {
-    await database.empty();
-    const world = await World.start(database.url);
-    await provide(world);
-    const unexpected = await world
-      .unexpectedMessages()
-      .finally(() => world.stop());
-    expect(unexpected, 'messages that the test did not expect').toEqual([]);
-  },
+  world: ({ database }, provide) => database.lendWorld(provide),
 });

@@ -72,6 +72,7 @@ export class World {
         pushGatewayUrl: this.gateway.url,
         host: '127.0.0.1',
         port: 0,
+        requestsPerMinute: 1_000_000,
         ...settings,
       },
       clock: { now: () => this.now },
