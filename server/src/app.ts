@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import { Registry } from 'prom-client';
@@ -7,13 +6,17 @@ import { features } from '#features/index';
 import type { Clock } from '#platform/clock';
 import { createDb, openPool } from '#platform/db/connect';
 import { createHttp } from '#platform/http/create-http';
+import { setHeaders } from '#platform/http/headers';
 import { serveOpenApi } from '#platform/http/openapi';
-import { registerRoute } from '#platform/http/register-route';
+import { serveApi } from '#platform/http/serve-api';
 import { serveWebApp } from '#platform/http/web-app';
 import { createJobRunner } from '#platform/jobs/runner';
+import { notingRuns } from '#platform/jobs/runs';
 import { startWorker } from '#platform/jobs/worker';
 import type { Log } from '#platform/log';
 import { createMailer } from '#platform/mail/mailer';
+import { serveHealth } from '#platform/operations/health';
+import { serveMetrics } from '#platform/operations/metrics';
 import { SocketHub } from '#platform/realtime/hub';
 import { dataChanged } from '#platform/realtime/changes';
 import { serveSocket } from '#platform/realtime/serve-socket';
@@ -42,35 +45,22 @@ export interface Server {
   stop: () => Promise<void>;
 }
 
+const jobs = features.flatMap((feature) => feature.jobs ?? []);
+const frames = features.flatMap((feature) => feature.frames ?? []);
+const signals = features.flatMap((feature) => feature.signals ?? []);
+
 async function createApp(
   services: Services,
   webRoot: string | undefined,
 ): Promise<FastifyInstance> {
   const app = createHttp(services);
-  // Sessions are bearer tokens and never cookies, so another origin gains nothing by being let in.
-  await app.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['content-disposition'],
-    maxAge: 7200,
-  });
+  await setHeaders(app);
   await serveOpenApi(app);
-  await serveSocket(
-    app,
-    features.flatMap(({ frames = [] }) => frames),
-    services,
-    authenticate,
-  );
+  serveMetrics(app, services);
+  serveHealth(app, jobs, services);
+  await serveSocket(app, frames, services, authenticate);
   await serveWebApp(app, webRoot);
-  for (const { plugin, routes = [] } of features) {
-    await app.register(
-      async (scope) => {
-        await plugin?.(scope, services);
-        for (const route of routes)
-          registerRoute(scope, route, services, authenticate);
-      },
-      { prefix: '/api' },
-    );
-  }
+  await serveApi(app, features, services, authenticate);
   return app;
 }
 
@@ -91,12 +81,9 @@ export async function createServer({
     metrics: new Registry(),
   };
   const app = await createApp(services, webRoot);
-  const runner = createJobRunner(
-    features.flatMap(({ jobs = [] }) => jobs),
-    services,
-  );
+  const runner = createJobRunner(jobs.map(notingRuns), services);
   const stopListening = await listenForSignals(
-    [dataChanged, ...features.flatMap(({ signals = [] }) => signals)],
+    [dataChanged, ...signals],
     services,
   );
   let worker: Runner | undefined;

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { systemClock } from '#platform/clock';
 import { migrate } from '#platform/db/migrate';
 import { createLog } from '#platform/log';
-import { runCommand } from '#platform/run-command';
+import { runCommand, stopSignal } from '#platform/run-command';
 import { readSettings } from '#platform/settings';
 import { createServer } from './app';
 
@@ -21,9 +21,6 @@ await runCommand(async () => {
   await server.work();
   await server.listen();
 
-  const signal = await new Promise((resolve) =>
-    process.on('SIGTERM', resolve).on('SIGINT', resolve),
-  );
-  log.info({ signal }, 'stopping');
+  log.info({ signal: await stopSignal() }, 'stopping');
   await server.stop();
 });

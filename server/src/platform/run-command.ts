@@ -19,3 +19,10 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
     process.exit(1);
   }
 }
+
+/** Resolves when the process is asked to stop. */
+export function stopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
+}

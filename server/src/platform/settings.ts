@@ -21,6 +21,11 @@ const variables = z.object({
   PUSH_GATEWAY_URL: webUrl.optional(),
   TRUST_PROXY: z.string().optional(),
   METRICS_PORT: port.optional(),
+  REQUESTS_PER_MINUTE: z.coerce
+    .number('must be a number')
+    .int()
+    .positive()
+    .default(600),
 });
 
 export interface Settings {
@@ -34,6 +39,8 @@ export interface Settings {
   pushGatewayUrl?: string;
   trustProxy?: string;
   metricsPort?: number;
+  /** On each server: for a person, or for an address whose callers have not signed in. */
+  requestsPerMinute: number;
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
@@ -60,5 +67,6 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     pushGatewayUrl: data.PUSH_GATEWAY_URL,
     trustProxy: data.TRUST_PROXY,
     metricsPort: data.METRICS_PORT,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
   };
 }
