@@ -1,3 +1,26 @@
 import type { kit as en } from '../en/kit';
 
-export const kit: typeof en = {};
+export const kit: typeof en = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  done: 'Listo',
+  clear: 'Borrar',
+  more: 'Más acciones',
+  loading: 'Cargando',
+  optional: '(opcional)',
+  choose: 'Elegir',
+  all: 'Todo',
+  allDates: 'Todas las fechas',
+  dates: 'Fechas',
+  markedDay: '{{day}}, hay turnos',
+  decrease: 'Disminuir',
+  increase: 'Aumentar',
+  slider: '{{name}}, control deslizante',
+  stars_one: '{{count}} estrella',
+  stars_other: '{{count}} estrellas',
+  unrated: 'Nuevo',
+  details: 'Detalles',
+  loadFailed: 'No se pudo cargar',
+  offlineHint: 'Revisa tu conexión. Se cargará en cuanto vuelvas a tenerla.',
+  missing: 'Esto ya no está aquí',
+};

@@ -1,0 +1,32 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, useIsWide } from '@/theme';
+
+const maxWidths = { form: 560, page: 840, full: undefined };
+export type ColumnWidth = keyof typeof maxWidths;
+
+export const ColumnWidthContext = createContext<ColumnWidth>('page');
+export const IsInColumn = createContext(false);
+
+export function useGutter(): number {
+  return useIsWide() ? space.xl : space.lg;
+}
+
+/** Lines content up with the rest of its screen: the side gutters and the greatest width. Nesting one adds nothing. */
+export function Column({ style, ...rest }: ViewProps): ReactNode {
+  const gutter = useGutter();
+  const width = maxWidths[use(ColumnWidthContext)];
+  const bounds = !use(IsInColumn) && {
+    paddingHorizontal: gutter,
+    maxWidth: width && width + 2 * gutter,
+  };
+  return (
+    <IsInColumn value>
+      <View {...rest} style={[styles.column, bounds, style]} />
+    </IsInColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center' },
+});

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().rule} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  rule: { height: 1, backgroundColor: colors.rule },
+}));

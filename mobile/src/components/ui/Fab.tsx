@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { radius, space } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import type { Action } from './Link';
+import { useBottomInset } from './useBottomInset';
+
+/** A screen's main action. Hand it to `Screen` as `fab`, which keeps content clear of it. */
+export function Fab({
+  icon,
+  label,
+  onPress,
+}: Action & { icon: IconName }): ReactNode {
+  return (
+    <FAB
+      icon={({ size }) => <Icon name={icon} size={size} color="onAction" />}
+      label={label}
+      onPress={() => onPress()}
+      style={[styles.fab, { bottom: space.lg + useBottomInset() }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fab: { position: 'absolute', right: space.lg, borderRadius: radius.round },
+});

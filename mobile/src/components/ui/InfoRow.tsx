@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { typeScale, type Ink } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface InfoRowProps {
+  icon: IconName;
+  color?: Ink;
+  iconColor?: Ink;
+  grow?: boolean;
+  numberOfLines?: number;
+  /** Text. */
+  children: ReactNode;
+}
+
+/** One fact behind a small icon. */
+export function InfoRow({
+  icon,
+  color = 'quiet',
+  iconColor = color,
+  grow,
+  numberOfLines,
+  children,
+}: InfoRowProps): ReactNode {
+  return (
+    <Row align="flex-start" grow={grow}>
+      <View style={styles.firstLine}>
+        <Icon name={icon} size={15} color={iconColor} />
+      </View>
+      <Text color={color} numberOfLines={numberOfLines}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstLine: { height: typeScale.body.lineHeight, justifyContent: 'center' },
+});
