@@ -14,11 +14,14 @@ create table timesheets (
   notes text not null,
   status timesheet_status not null,
   reason text,
+  revision integer not null default 1,
   submitted_at timestamptz,
-  decided_at timestamptz
+  decided_at timestamptz,
+  check (clock_out > clock_in and paid_minutes > 0)
 );
 create index on timesheets (application_id);
-create index on timesheets (facility_id, status, submitted_at);
+create index on timesheets (facility_id, status, submitted_at, id);
+create index on timesheets (facility_id, clock_in) where status = 'approved';
 create index on timesheets (clinician_id, clock_in);
 
 create table reviews (
@@ -31,5 +34,5 @@ create table reviews (
   comment text,
   created_at timestamptz not null
 );
-create index on reviews (facility_id, created_at, id);
+create index on reviews (facility_id, created_at, id) include (stars);
 create index on reviews (clinician_id);

@@ -30,7 +30,8 @@ export const filesRoutes = {
   uploadFile: defineRoute({
     method: 'POST',
     path: '/files',
-    summary: 'Upload a PDF or photo as the multipart field `file`',
+    summary:
+      'Upload a PDF or photo as the multipart field `file`, after an optional `name`',
     access: ['clinician'],
     reply: fileRef,
   }),

@@ -2,12 +2,6 @@ import { z } from 'zod';
 import { problem, wholeNumber } from '../core';
 import { point } from './address';
 
-/** The longest side of a map box. A 4K screen at the widest zoom needs 44 degrees. */
-export const maxBoxDegrees = 48;
-
-const isSide = (from: number, to: number): boolean =>
-  from < to && to - from <= maxBoxDegrees;
-
 /** Whole degrees, so that nearby views share one cached answer and no request gives away a home. */
 export const mapBox = z
   .object({
@@ -16,7 +10,7 @@ export const mapBox = z
     east: wholeNumber(-180, 180),
     north: wholeNumber(-90, 90),
   })
-  .refine((box) => isSide(box.west, box.east) && isSide(box.south, box.north), {
+  .refine((box) => box.west < box.east && box.south < box.north, {
     error: problem('map_box'),
     path: ['east'],
   });
@@ -30,8 +24,9 @@ const town = point.extend({ name: z.string(), population: z.number() });
 export type Town = z.infer<typeof town>;
 
 export const mapData = z.object({
+  box: z.record(z.enum(['west', 'south', 'east', 'north']), z.number()),
   land: paths,
-  /** The land of Canada and Mexico. */
+  /** The land of the neighboring countries. */
   abroad: paths,
   lakes: paths,
   stateLines: paths,

@@ -6,5 +6,5 @@ export const problems = {
   zip_unknown: "We can't place this ZIP code. Check it, or use one next to it.",
   zip_state:
     'ZIP code {{zip}} is in {{city}}, {{state}}. Check the ZIP code and the state.',
-  map_box: 'This map area is empty or too large.',
+  map_box: 'This map area is empty.',
 };

@@ -9,5 +9,5 @@ export const problems: typeof en.problems = {
     'No podemos ubicar este código postal. Revísalo o usa uno cercano.',
   zip_state:
     'El código postal {{zip}} está en {{city}}, {{state}}. Revisa el código postal y el estado.',
-  map_box: 'Esta área del mapa está vacía o es demasiado grande.',
+  map_box: 'Esta área del mapa está vacía.',
 };

@@ -5,6 +5,7 @@ import {
 } from '@mendshift/contract/files';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
+import { z } from 'zod';
 import { Refusal } from '#platform/http/refusal';
 import { convertHeicToJpeg } from './convert-heic';
 
@@ -14,15 +15,19 @@ interface Upload {
   content: Buffer;
 }
 
+/** Phones percent-encode a file's name and browsers escape its quotes, so the app sends it first as a field of its own. */
+const nameField = z.object({ value: z.string().min(1) });
+
 async function receive(
   request: FastifyRequest,
 ): Promise<Omit<Upload, 'mime'> | undefined> {
   if (!request.isMultipart()) return undefined;
   try {
     const part = await request.file();
-    return part?.filename
-      ? { name: part.filename, content: await part.toBuffer() }
-      : undefined;
+    if (!part?.filename) return undefined;
+    const name =
+      nameField.safeParse(part.fields.name).data?.value ?? part.filename;
+    return { name, content: await part.toBuffer() };
   } catch (error) {
     if (
       error instanceof request.server.multipartErrors.RequestFileTooLargeError

@@ -39,6 +39,8 @@ function bordersOf(topology: Topology, areas: GeometryCollection): MapPaths {
   );
 }
 
+const drawnByTheCensus = ['USA', 'PRI', 'VIR'];
+
 /** The US from the Census, and its neighbors and lakes from Natural Earth. */
 export const atlas = lazy(async (): Promise<Omit<MapData, 'towns'>> => {
   const us = await readLayers<'nation' | 'states' | 'counties'>(
@@ -51,7 +53,7 @@ export const atlas = lazy(async (): Promise<Omit<MapData, 'towns'>> => {
   const neighbors = {
     ...countries,
     geometries: countries.geometries.filter(
-      ({ id }) => id === 'CAN' || id === 'MEX',
+      ({ id }) => !drawnByTheCensus.includes(String(id)),
     ),
   };
   return {

@@ -5,6 +5,8 @@ import { allTowns } from './towns';
 
 /** More than a screen can label, and enough to shade the built-up areas. */
 const townsPerMap = 700;
+/** In square degrees. Over more, counties are clutter and most of the bytes. */
+const largestAreaWithCounties = 100;
 
 export async function drawMap({
   west,
@@ -21,11 +23,15 @@ export async function drawMap({
   const clipLines = (lines: MapPaths): MapPaths =>
     lines.flatMap((line) => clipPolyline(line, box));
   return {
+    box: { west, south, east, north },
     land: clipRings(layers.land),
     abroad: clipRings(layers.abroad),
     lakes: clipRings(layers.lakes),
     stateLines: clipLines(layers.stateLines),
-    countyLines: clipLines(layers.countyLines),
+    countyLines:
+      (east - west) * (north - south) > largestAreaWithCounties
+        ? []
+        : clipLines(layers.countyLines),
     towns: towns
       .filter(
         ({ lat, lng }) =>

@@ -74,7 +74,11 @@ async function findCity(text: string): Promise<Place | undefined> {
 }
 
 /** The place meant by `60611`, `Chicago, IL 60611`, `st louis` or `Portland Maine`. A name alone means the largest town that has it. */
-export async function findPlace(text: string): Promise<Place | undefined> {
+export async function findPlace(typed: string): Promise<Place | undefined> {
+  const text = typed
+    .trim()
+    .replace(/\b(usa?|united states)$/i, '')
+    .replace(/, *$/, '');
   const endingZip = zip.safeParse(/\b\d{5}[\d\s–-]*$/.exec(text)?.[0]);
   return endingZip.success
     ? findZipArea(endingZip.data)

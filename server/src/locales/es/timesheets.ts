@@ -1,3 +1,51 @@
 import type * as en from '../en/timesheets';
 
-export const timesheets: typeof en.timesheets = {};
+export const timesheets: typeof en.timesheets = {
+  worked: '{{hours}} horas · {{pay}}',
+  withBreak: '{{times}} · {{minutes}} min de descanso',
+  submitted: {
+    title: 'Hoja de horas de {{name}}',
+    correctedTitle: 'Hoja de horas corregida de {{name}}',
+    subject: 'Hoja de horas por aprobar: {{name}}, {{day}}, {{hours}} horas',
+    scheduled: 'Horario programado',
+    button: 'Revisar hoja de horas',
+    reason: 'Recibes esto porque un terapeuta trabajó un turno en tu centro.',
+  },
+  approved: {
+    title: 'Hoja de horas aprobada',
+    subject: 'Aprobadas: {{hours}} horas del {{day}} en {{facility}}',
+    button: 'Ver hoja de horas',
+    rate: 'Calificar este centro',
+  },
+  rejected: {
+    title: 'Hoja de horas devuelta',
+    subject: 'Corrige tu hoja de horas del {{day}} en {{facility}}',
+    why: 'Qué corregir',
+    button: 'Corregir hoja de horas',
+  },
+  decisionReason: 'Recibes esto porque enviaste esta hoja de horas.',
+  review: {
+    title: 'Nueva reseña: {{stars}} de 5 estrellas',
+    body_one: 'Tu calificación es {{average}}, con {{count}} reseña.',
+    body_other: 'Tu calificación ahora es {{average}}, con {{count}} reseñas.',
+    comment: 'Lo que escribió',
+    button: 'Ver tus reseñas',
+    reason: 'Recibes esto porque un terapeuta reseñó tu centro.',
+  },
+  csv: {
+    date: 'Fecha',
+    facility: 'Centro',
+    clinician: 'Terapeuta',
+    discipline: 'Disciplina',
+    specialty: 'Especialidad',
+    clockIn: 'Entrada',
+    clockOut: 'Salida',
+    timeZone: 'Zona horaria',
+    break: 'Descanso (minutos)',
+    hours: 'Horas',
+    rate: 'Tarifa por hora (USD)',
+    pay: 'Pago (USD)',
+    approvedOn: 'Fecha de aprobación',
+    notes: 'Notas',
+  },
+};
