@@ -11,12 +11,11 @@ export const files = {
   retry: 'Upload {{name}} again',
   cancel: 'Cancel {{name}}',
   remove: 'Remove {{name}}',
-  view: 'View {{name}}',
   download: 'Download {{name}}',
+  document: 'Document',
   rotate: 'Rotate',
   zoomIn: 'Enlarge',
   zoomOut: 'Fit to view',
   open: 'Open PDF',
-  opensElsewhere: "This file opens in your device's PDF reader.",
   notShown: "We couldn't show this file.",
 };

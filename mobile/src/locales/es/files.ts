@@ -13,12 +13,11 @@ export const files: typeof en = {
   retry: 'Subir {{name}} de nuevo',
   cancel: 'Cancelar {{name}}',
   remove: 'Quitar {{name}}',
-  view: 'Ver {{name}}',
   download: 'Descargar {{name}}',
+  document: 'Documento',
   rotate: 'Girar',
   zoomIn: 'Ampliar',
   zoomOut: 'Ajustar a la vista',
   open: 'Abrir PDF',
-  opensElsewhere: 'Este archivo se abre en el lector de PDF de tu dispositivo.',
   notShown: 'No pudimos mostrar este archivo.',
 };
