@@ -1,7 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Notices } from '@/components/shell/Notices';
+import { KitProvider } from '@/components/ui/KitProvider';
 import type { AppStore } from '@/redux/store';
 import { ServicesContext, type Services } from '@/services/context';
 import { Navigation } from './navigation/Navigation';
@@ -17,7 +20,10 @@ export function App({ store, services }: AppProps): ReactNode {
       <ServicesContext value={services}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <Navigation />
+            <StatusBar />
+            <KitProvider notices={<Notices />}>
+              <Navigation />
+            </KitProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ServicesContext>

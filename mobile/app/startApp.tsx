@@ -1,5 +1,6 @@
 import '@/services/runtime';
 import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { persistStore } from 'redux-persist';
@@ -10,6 +11,7 @@ import { http } from '@/services/http';
 import type { PushChannel } from '@/services/push';
 import { serverAddress } from '@/services/serverAddress';
 import { createSocket } from '@/services/socket';
+import { fontFiles } from '@/theme';
 import { App } from './App';
 import { Splash } from './Splash';
 
@@ -33,10 +35,12 @@ export function startApp({
   const restored = new Promise<void>((resolve) =>
     persistStore(store, null, resolve),
   ).then(() => restoreSession(store));
+  // With a font missing, the system's is better than no app.
+  const ready = Promise.allSettled([restored, loadAsync(fontFiles)]);
 
   registerRootComponent(function Root(): ReactNode {
     return (
-      <Splash until={restored}>
+      <Splash until={ready}>
         <App store={store} services={services} />
       </Splash>
     );

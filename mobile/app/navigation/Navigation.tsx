@@ -1,4 +1,5 @@
 import {
+  DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -8,6 +9,7 @@ import type { RootParams, ScreenParams } from '@/constants/screens';
 import { UserContext } from '@/features/auth/useUser';
 import { useAppSelector } from '@/redux/hooks';
 import { useServices } from '@/services/context';
+import { useTheme } from '@/theme';
 import { audienceOf } from './access';
 import { linkingFor } from './linking';
 import { RootStack } from './RootStack';
@@ -23,6 +25,15 @@ export function Navigation(): ReactNode {
     [audience, serverUrl],
   );
   const container = useNavigationContainerRef<RootParams>();
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, isDark],
+  );
 
   // The first container opens the launch address. Signing in or out makes a new one, which opens this.
   const [nextPath, setNextPath] = useState<string>();
@@ -39,6 +50,7 @@ export function Navigation(): ReactNode {
         key={audience}
         ref={container}
         linking={linking}
+        theme={theme}
         initialState={nextPath ? linking.getStateFromPath(nextPath) : undefined}
         onReady={rememberNextPath}
         onStateChange={rememberNextPath}

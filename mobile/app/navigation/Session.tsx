@@ -1,7 +1,9 @@
 import { useSessionSync } from '@/features/auth/useSessionSync';
+import { useIncomingAlerts } from '@/features/notifications/useIncomingAlerts';
 
 /** What runs for as long as somebody is signed in, whichever screen is showing. */
 export function Session(): null {
   useSessionSync();
+  useIncomingAlerts();
   return null;
 }

@@ -1,3 +1,5 @@
+import { timeZone } from '@mendshift/contract/core';
 import { getCalendars } from 'expo-localization';
 
-export const deviceZone = getCalendars()[0]?.timeZone ?? undefined;
+/** Undefined on a device that gives a bare offset in place of a zone's name. */
+export const deviceZone = timeZone.safeParse(getCalendars()[0].timeZone).data;

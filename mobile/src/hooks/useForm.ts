@@ -23,6 +23,8 @@ export interface FormOptions<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   /** Return true once the refusal is shown. Otherwise it goes beside its fields, or in a toast. */
   onRefusal?: (refusal: ApiError) => boolean;
+  /** The field that shows a refusal which names none. */
+  refusalField?: NoInfer<Path<Input>>;
 }
 
 interface Focusable {
@@ -56,6 +58,7 @@ export function useForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
   onRefusal,
+  refusalField,
 }: FormOptions<Input, Output>): Form<Input, Output> {
   const form = useHookForm<Input, unknown, Output>({
     defaultValues,
@@ -76,7 +79,11 @@ export function useForm<Input extends FieldValues, Output>({
 
   function showRefusal(refusal: ApiError): boolean {
     if (onRefusal?.(refusal)) return true;
-    const { fields } = refusal;
+    const fields =
+      refusal.fields ??
+      (refusalField === undefined
+        ? undefined
+        : { [refusalField]: refusal.message });
     if (!fields) return false;
     for (const [name, message] of Object.entries(fields))
       form.setError(name as Path<Input>, { message });

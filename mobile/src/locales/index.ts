@@ -3,6 +3,7 @@ import { languages, type Language } from '@mendshift/contract/core';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { en } from './en';
 import { es } from './es';
 
@@ -25,6 +26,10 @@ export function toLanguage(code: string | null | undefined): Language {
 export const deviceLanguage = toLanguage(getLocales()[0]?.languageCode);
 
 export const i18n = createInstance();
+
+i18n.on('languageChanged', (language) => {
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+});
 
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage,

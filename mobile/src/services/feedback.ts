@@ -1,29 +1,19 @@
 import { isAxiosError } from 'axios';
-import { toast } from 'sonner-native';
 import { i18n } from '@/locales';
 import { toApiError, type ApiError } from './api/errors';
+import { showNotice } from './notices';
 
-// A toast's text is its id, so ten failed requests show one toast.
-export function showSuccess(message: string): void {
-  toast.success(message, { id: message });
+export function showSuccess(title: string): void {
+  showNotice({ icon: 'check', tone: 'success', title });
 }
 
-export function showError(message: string): void {
-  toast.error(message, { id: message });
+export function showError(title: string): void {
+  showNotice({ icon: 'alert-circle', tone: 'danger', title });
 }
 
-export function offerRetry(message: string, retry: () => void): void {
-  const id = toast.error(message, {
-    id: message,
-    duration: 10_000,
-    action: {
-      label: i18n.t('common.retry'),
-      onClick: () => {
-        toast.dismiss(id);
-        retry();
-      },
-    },
-  });
+export function offerRetry(title: string, retry: () => void): void {
+  const action = { label: i18n.t('common.retry'), onPress: retry };
+  showNotice({ icon: 'alert-circle', tone: 'danger', title, action });
 }
 
 /**

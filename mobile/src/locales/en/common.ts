@@ -3,6 +3,7 @@ export const common = {
   offline: "You're offline",
   retry: 'Retry',
   cancel: 'Cancel',
+  dismiss: 'Dismiss',
   save: 'Save',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -5,6 +5,7 @@ export const common: typeof en = {
   offline: 'No tienes conexión',
   retry: 'Reintentar',
   cancel: 'Cancelar',
+  dismiss: 'Descartar aviso',
   save: 'Guardar',
   today: 'Hoy',
   tomorrow: 'Mañana',
