@@ -4,25 +4,28 @@ import { Row } from './Row';
 import { Star } from './Star';
 import { Text } from './Text';
 
+interface RatingProps {
+  value: number | null;
+  /** Leads with a dot, to follow a name on its line. */
+  afterText?: boolean;
+}
+
+const dot = '·';
+
 /** An average behind one star, or "New" where there is none yet. */
-export function Rating({ value }: { value: number | null }): ReactNode {
+export function Rating({ value, afterText }: RatingProps): ReactNode {
   const { t } = useTranslation();
-  if (!value)
-    return (
-      <Row>
-        <Text color="quiet">{t('kit.unrated')}</Text>
-      </Row>
-    );
-  const average = value.toFixed(1);
+  const text = value ? value.toFixed(1) : t('kit.unrated');
   return (
     <Row
       accessible
       role="img"
-      aria-label={t('kit.stars', { count: Number(average) })}
+      aria-label={value ? t('kit.stars', { count: Number(text) }) : text}
       gap="xs"
     >
-      <Star size={14} filled />
-      <Text color="quiet">{average}</Text>
+      {afterText && <Text color="quiet">{dot}</Text>}
+      {Boolean(value) && <Star size={14} filled />}
+      <Text color="quiet">{text}</Text>
     </Row>
   );
 }

@@ -13,6 +13,8 @@ interface SegmentsProps<Value> {
   onChange: (value: NoInfer<Value>) => void;
   /** Stretches the segments across the row. */
   fill?: boolean;
+  /** Sits among other things in a row, where it can't scroll out to the screen's edges. */
+  inline?: boolean;
   /** `tab` switches what the screen shows; `radio` answers a form's question. */
   role?: 'tab' | 'radio';
   disabled?: boolean;
@@ -27,6 +29,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
   fill,
+  inline,
   role = 'tab',
   disabled,
 }: SegmentsProps<Value>): ReactNode {
@@ -39,44 +42,43 @@ export function Segments<Value extends string>({
     scroller.current?.scrollTo({ x: Math.max(0, chosenOffset - leadIn) });
   }, [chosenOffset]);
 
-  return (
-    <ScrollRow ref={scroller}>
-      <View
-        role={role === 'tab' ? 'tablist' : 'radiogroup'}
-        aria-label={label}
-        style={styles.group}
-      >
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role={role}
-              {...{
-                [role === 'tab' ? 'aria-selected' : 'aria-checked']: isChosen,
-              }}
-              disabled={disabled}
-              onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((known) => ({ ...known, [option.value]: layout.x }))
-              }
-              style={[
-                styles.segment,
-                fill && styles.fill,
-                isChosen && styles.chosen,
-              ]}
-            >
-              <Text variant="label" color={isChosen ? 'onChosen' : 'text'}>
-                {option.count
-                  ? `${option.label} · ${option.count}`
-                  : option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollRow>
+  const group = (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={styles.group}
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            {...{
+              [role === 'tab' ? 'aria-selected' : 'aria-checked']: isChosen,
+            }}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((known) => ({ ...known, [option.value]: layout.x }))
+            }
+            style={[
+              styles.segment,
+              fill && styles.fill,
+              isChosen && styles.chosen,
+            ]}
+          >
+            <Text variant="label" color={isChosen ? 'onChosen' : 'text'}>
+              {option.count
+                ? `${option.label} · ${option.count}`
+                : option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
+  return inline ? group : <ScrollRow ref={scroller}>{group}</ScrollRow>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -47,10 +47,14 @@ export function TopBar({
             variant={isWide ? 'headline' : 'title'}
             numberOfLines={1}
             grow
+            style={isWide && styles.title}
           >
             {title}
           </Text>
-          <Row gap={isWide ? 'md' : 'none'} style={!isWide && styles.actions}>
+          <Row
+            gap={isWide ? 'md' : 'none'}
+            style={isWide ? styles.wideActions : styles.actions}
+          >
             {actions}
           </Row>
         </Column>
@@ -77,7 +81,14 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     minHeight: 60,
   },
-  wideLine: { minHeight: 74 },
+  wideLine: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: 74,
+    paddingVertical: space.md,
+  },
+  title: { minWidth: 160 },
+  wideActions: { maxWidth: '100%' },
   back: { marginLeft: -space.md },
   actions: { marginRight: -space.md },
   header: { gap: space.sm, paddingBottom: space.sm },
