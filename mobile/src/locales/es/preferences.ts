@@ -1,3 +1,55 @@
 import type { preferences as en } from '../en/preferences';
 
-export const preferences: typeof en = {};
+export const preferences: typeof en = {
+  presets: {
+    label: 'Inicio rápido',
+    weekdays: 'Entre semana',
+    weekends: 'Fines de semana',
+    nights: 'Noches',
+    custom: 'A medida',
+  },
+  week: {
+    title: 'Tu semana',
+    off: 'Sin horario',
+    allDay: 'Todo el día',
+    overnight: '{{hours}} +1',
+    until: 'hasta {{time}}',
+    to: 'a',
+    starts: '{{day}}, inicio {{number}}',
+    ends: '{{day}}, fin {{number}}',
+    remove: 'Quitar el horario {{number}} del {{day}}',
+    endsNextDay: 'Termina el {{day}}',
+    add: 'Agregar horario',
+    copy: 'Copiar a…',
+    copyTitle: 'Copiar el horario del {{day}}',
+    copyDays: 'A estos días',
+    copyHint: 'Reemplaza el horario que tienen ahora.',
+    copyConfirm: 'Copiar horario',
+  },
+  distance: {
+    label: 'Viajar hasta',
+    unit_one: 'milla',
+    unit_other: 'millas',
+    hint: 'Distancia aproximada en línea recta desde tu casa.',
+  },
+  timeOff: {
+    title: 'Días libres',
+    add: 'Agregar fechas',
+    none: 'Agrega los días que no estarás y no te propondremos turnos para ellos.',
+    from: 'Primer día',
+    to: 'Último día',
+    confirm: 'Agregar días libres',
+    remove: 'Quitar los días libres {{dates}}',
+  },
+  shiftTypes: 'Tipos de turno',
+  language: 'Idioma',
+  fits: {
+    counting: 'Contando turnos abiertos…',
+    some_one: '{{count}} turno encaja en este horario',
+    some_other: '{{count, number}} turnos encajan en este horario',
+    none: 'Aún no hay turnos que encajen',
+    noHome: 'Agrega tu dirección para ver qué encaja',
+  },
+  save: 'Guardar preferencias',
+  saved: 'Preferencias guardadas',
+};

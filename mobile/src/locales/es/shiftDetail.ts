@@ -1,3 +1,75 @@
 import type { shiftDetail as en } from '../en/shiftDetail';
 
-export const shiftDetail: typeof en = {};
+export const shiftDetail: typeof en = {
+  placeholder:
+    'Elige un turno para ver su pago, su afinidad y cómo postularte.',
+  placesLeft_one: '{{left}} plaza libre',
+  placesLeft_other: '{{left}} de {{count}} plazas libres',
+  reviews_one: '({{count}} reseña)',
+  reviews_other: '({{count, number}} reseñas)',
+  endsNextDay: 'Termina al día siguiente',
+  pay: {
+    rate: 'Tarifa por hora',
+    total: 'Total aprox. · {{hours, number}} h',
+    salary: 'Salario anual',
+    sum_one: '{{rate}} × {{duration}}',
+    sum_other: '{{rate}} × {{duration}} en {{count}} días',
+    afterBreak_one: '{{sum}}, descontando un descanso sin paga de {{break}}.',
+    afterBreak_other:
+      '{{sum}}, descontando cada día un descanso sin paga de {{break}}.',
+    noBreak: '{{sum}}, sin descanso que descontar.',
+  },
+  score: {
+    close: 'No encaja del todo en tu semana',
+    unknown: 'Aún sin comparar',
+    why: 'Por qué este turno obtiene {{score}}',
+    availability: 'Disponibilidad',
+    inside: 'en tu horario de {{days}}',
+    partly: '{{percent}}% en tu horario',
+    none: 'no estás libre',
+    noWindows: 'sin horario definido',
+    distance: 'Distancia',
+    within: '{{miles}} de tus {{limit}} millas',
+    beyond: '{{miles}} millas, más de tus {{limit}}',
+    noHome: 'sin dirección',
+    rating: 'Calificación',
+    unrated: 'nuevo, cuenta como {{stars}} estrellas',
+    editWeek: 'Cambiar tus preferencias',
+  },
+  about: {
+    title: 'Sobre este turno',
+    roleTitle: 'Sobre este puesto',
+    showDays: 'Ver los {{count}} días',
+    hideDays: 'Ocultar los días',
+  },
+  license: {
+    covers_one: 'Tu licencia de {{state}} es válida ese día',
+    covers_other: 'Tu licencia de {{state}} es válida hasta el último día',
+    expires:
+      'Tu licencia de {{state}} vence antes de tiempo. Puedes postularte ahora y renovarla antes de aceptar.',
+    pending:
+      'Tu licencia de {{state}} está en revisión. Podrás aceptar una oferta cuando esté verificada.',
+    none: 'Requiere una licencia de {{state}}. Puedes postularte ahora, pero no aceptar hasta tener una verificada.',
+    manage: 'Ir a tus licencias',
+  },
+  location: 'Ubicación',
+  milesAway: 'A unas {{miles}} millas',
+  save: 'Guardar',
+  unsave: 'Quitar',
+  savedNotice: 'Guardado en Mis turnos',
+  message: 'Escribir al centro',
+  viewApplication: 'Ver postulación',
+  answerOffer: 'Ver la oferta',
+  apply: {
+    action: 'Postularme',
+    again: 'Postularme otra vez',
+    title: 'Postularte',
+    note: 'Nota para el centro',
+    notePlaceholder: 'Experiencia relevante o una pregunta',
+    shared:
+      'El centro ve tu nombre, tu experiencia y tu licencia, nunca tu dirección ni tu semana.',
+    send: 'Enviar postulación',
+    sent: 'Postulación enviada',
+    alternatives: 'Estos sí encajan en tu semana',
+  },
+};
