@@ -1,6 +1,9 @@
 const { version } = require('./package.json');
 
 const id = 'com.mendshift.app';
+const yellow = '#FFD600';
+const navy = '#1A2233';
+const splash = './src/assets/splash.png';
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 const mapKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -15,6 +18,7 @@ module.exports = {
   slug: 'mendshift',
   description: 'Therapy shifts that fit your week.',
   version,
+  icon: './src/assets/icon.png',
   scheme: 'mendshift',
   userInterfaceStyle: 'automatic',
   locales: { es: './src/locales/es/permissions.json' },
@@ -26,6 +30,10 @@ module.exports = {
   },
   android: {
     package: id,
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptive-icon.png',
+      backgroundColor: navy,
+    },
     intentFilters: linkHost && [
       {
         action: 'VIEW',
@@ -35,7 +43,11 @@ module.exports = {
       },
     ],
   },
-  web: { output: 'single' },
+  web: {
+    output: 'single',
+    favicon: './src/assets/favicon.png',
+    themeColor: yellow,
+  },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
@@ -45,6 +57,15 @@ module.exports = {
           'Mendshift uses your location to list shifts near you. It is never stored.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: splash,
+        imageWidth: 160,
+        backgroundColor: yellow,
+        dark: { image: splash, backgroundColor: navy },
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -45,3 +45,16 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
   createURL: () => 'mendshift://',
 }));
+
+// FlashList draws no rows until it has a size. Its own jestSetup names an export that 2.0 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual<object>(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});

@@ -3,9 +3,19 @@ import type { TabItem } from '@/components/shell/TabButton';
 import { tabIcons, tabsByRole, type TabName } from '@/constants/tabs';
 import { useUser } from '@/features/auth/useUser';
 import { useCountUnreadAlertsQuery } from '@/features/notifications/api';
+import { useSummarizeScheduleQuery } from '@/features/schedule/api';
 
 function useBadges(): Partial<Record<TabName, number>> {
-  return { Alerts: useCountUnreadAlertsQuery().data?.count };
+  const { role } = useUser();
+  const alerts = useCountUnreadAlertsQuery();
+  const schedule = useSummarizeScheduleQuery(undefined, {
+    skip: role !== 'facility',
+  });
+
+  return {
+    Alerts: alerts.data?.count,
+    Applicants: schedule.data?.applicants.applied,
+  };
 }
 
 export function useTabs(

@@ -12,7 +12,7 @@ type ListQuery = Query<'segment' | 'date' | 'selected'>;
 export type ScreenParams = {
   SignIn: Query<'next'> | undefined;
   Find: ListQuery | undefined;
-  ShiftDetail: { shiftId: string };
+  ShiftDetail: { shiftId: string } & Query<'from'>;
   Preferences: undefined;
   MyShifts: ListQuery | undefined;
   Application: { applicationId: string } & Query<'answer'>;

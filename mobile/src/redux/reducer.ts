@@ -1,10 +1,20 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { sessionSlice, signedOut } from '@/features/auth/sessionSlice';
+import { feedOriginSlice } from '@/features/shifts/feedOriginSlice';
 import { lastFeedSlice } from '@/features/shifts/lastFeedSlice';
 import { api } from '@/services/api';
 import { deviceSlice } from './deviceSlice';
 
-const slices = combineSlices(api, deviceSlice, sessionSlice, lastFeedSlice);
+const slices = combineSlices(
+  api,
+  deviceSlice,
+  sessionSlice,
+  feedOriginSlice,
+  lastFeedSlice,
+);
+
+/** The slices that are never written to the device. All others are kept across restarts. */
+export const unsavedSlices = [api.reducerPath, feedOriginSlice.reducerPath];
 
 export type RootState = ReturnType<typeof slices>;
 

@@ -8,18 +8,17 @@ import {
 import { persistReducer } from 'redux-persist';
 import { api } from '@/services/api';
 import { listeners } from './listeners';
-import { rootReducer, type RootState } from './reducer';
+import { rootReducer, unsavedSlices, type RootState } from './reducer';
 
 export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-/** Every slice but the API's cache is kept across restarts. */
 export function createStore(): AppStore {
   const reducer = persistReducer(
     {
       key: 'mendshift',
       storage: AsyncStorage,
-      blacklist: [api.reducerPath],
+      blacklist: unsavedSlices,
       timeout: 0,
     },
     rootReducer,

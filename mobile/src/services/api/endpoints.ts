@@ -114,3 +114,16 @@ export function itemsOf<Item>(
 ): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
+
+/** Takes back a change that was shown before the server agreed to it. */
+export async function undoOnFailure(
+  shown: { undo: () => void },
+  request: { unwrap: () => Promise<unknown> },
+): Promise<void> {
+  try {
+    await request.unwrap();
+  } catch (error) {
+    shown.undo();
+    throw error;
+  }
+}

@@ -2,7 +2,13 @@ import { resources } from '@mendshift/contract/core';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
 
-export { itemsOf, listFor, mutationFor, queryFor } from './endpoints';
+export {
+  itemsOf,
+  listFor,
+  mutationFor,
+  queryFor,
+  undoOnFailure,
+} from './endpoints';
 export { isOffline, toApiError, type ApiError } from './errors';
 
 /** Each feature injects its endpoints from its own `api.ts`. */
