@@ -10,6 +10,8 @@ export interface GatewayPush {
   priority?: string;
   topic?: string;
   expiration?: number;
+  collapse_id?: string;
+  android?: { ttl: string };
   data: Record<string, unknown>;
 }
 
@@ -19,6 +21,8 @@ export interface PushGateway {
   batchSizes: number[];
   /** Tokens that the phone's maker no longer knows. */
   deadTokens: Set<string>;
+  /** Platforms that it has no keys for. Their entries vanish, and are left out of the count. */
+  disabledPlatforms: Set<number>;
   /** While `down` it answers 503; while `hung` it doesn't answer. */
   state: 'up' | 'down' | 'hung';
   close: () => Promise<void>;
@@ -33,6 +37,7 @@ export async function startPushGateway(
     url: '',
     batchSizes: [],
     deadTokens: new Set(),
+    disabledPlatforms: new Set(),
     state: 'up',
     close: () => app.close(),
   };
@@ -48,8 +53,11 @@ export async function startPushGateway(
           .send({ code: 400, message: 'Over the limit of 100 notifications' });
 
       gateway.batchSizes.push(notifications.length);
+      const enabled = notifications.filter(
+        ({ platform }) => !gateway.disabledPlatforms.has(platform),
+      );
       const logs = [];
-      for (const push of notifications) {
+      for (const push of enabled) {
         const isDead = push.tokens.some((token) =>
           gateway.deadTokens.has(token),
         );
@@ -62,7 +70,7 @@ export async function startPushGateway(
           });
         else deliver(push);
       }
-      return reply.send({ success: 'ok', counts: notifications.length, logs });
+      return reply.send({ success: 'ok', counts: enabled.length, logs });
     },
   );
 

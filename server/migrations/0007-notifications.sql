@@ -42,7 +42,7 @@ create table events (
   retracted_because text
 );
 create index on events (ref_id);
-create index on events (created_at);
+create index on events (greatest(created_at, expires_at));
 comment on column events.retracted_because is '@type StaleReason | null from notifications';
 
 -- The inbox.

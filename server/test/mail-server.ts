@@ -17,6 +17,7 @@ export class MailServer {
   /** Addresses that it answers 550. */
   readonly unknownAddresses = new Set<string>();
 
+  private mayAnswer = Promise.resolve();
   private readonly smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -41,6 +42,7 @@ export class MailServer {
               raw: raw.toString(),
             });
         })
+        .then(() => this.mayAnswer)
         .then(() => done(), done);
     },
   }).on('error', () => {
@@ -53,6 +55,13 @@ export class MailServer {
     );
     this.url = `smtp://127.0.0.1:${(this.smtp.server.address() as AddressInfo).port}`;
     return this;
+  }
+
+  /** Keeps messages without confirming them, until the returned function is called. */
+  withholdAnswers() {
+    let resume: () => void;
+    this.mayAnswer = new Promise((resolve) => (resume = resolve));
+    return () => resume();
   }
 
   /** Removes and returns an address's emails, oldest first. */

@@ -37,7 +37,7 @@ export const requestCode: Handler<typeof authRoutes.requestCode> = async (
       .execute();
   });
 
-  const message = await codeEmail(code, language, services.settings);
+  const message = await codeEmail(code, language);
   await services.mail
     .sendAtOnce({ to: email, ...message })
     .catch((err: unknown) => {

@@ -16,13 +16,15 @@ export const notifications = {
     urgent: '{{total}} urgent shifts near you',
     update: '{{total}} updates during your quiet hours',
     body: '{{first}}, and {{rest}} more',
-    more: 'And {{rest}} more in the app.',
+    firstFew: 'Here are the first {{listed}}. The rest are in the app.',
     seeShifts: 'See all shifts',
     seeAlerts: 'See all alerts',
     digestReason:
       'You get this because you chose a daily digest of the shifts that match your availability.',
     alertsReason:
       'You get this because these shifts match your preferences. We gathered them into one message.',
+    urgentReason:
+      'You get this because these shifts are urgent and within your distance. We gathered them into one message.',
     updatesReason: 'You get this because these came during your quiet hours.',
   },
   test: {

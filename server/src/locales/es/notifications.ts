@@ -18,13 +18,15 @@ export const notifications: typeof en.notifications = {
     urgent: '{{total}} turnos urgentes cerca de ti',
     update: '{{total}} novedades durante tus horas de silencio',
     body: '{{first}}, y {{rest}} más',
-    more: 'Y {{rest}} más en la app.',
+    firstFew: 'Aquí tienes {{listed}}. El resto está en la app.',
     seeShifts: 'Ver todos los turnos',
     seeAlerts: 'Ver todas las alertas',
     digestReason:
       'Recibes esto porque elegiste un resumen diario de los turnos que coinciden con tu disponibilidad.',
     alertsReason:
       'Recibes esto porque estos turnos coinciden con tus preferencias. Los reunimos en un solo mensaje.',
+    urgentReason:
+      'Recibes esto porque estos turnos son urgentes y están dentro de tu distancia. Los reunimos en un solo mensaje.',
     updatesReason:
       'Recibes esto porque llegaron durante tus horas de silencio.',
   },

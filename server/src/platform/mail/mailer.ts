@@ -1,7 +1,16 @@
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import {
+  createTransport,
+  type NodemailerError,
+  type SendMailOptions,
+} from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import type { Settings } from '../settings';
 
+export const pooledConnections = 8;
+
 export interface Mailer {
+  /** The sender's address, without a name. */
+  address: string;
   /** Sends on a pooled connection, behind whatever is waiting. */
   send: (message: SendMailOptions) => Promise<unknown>;
   /** Sends on a connection of its own, for someone who is waiting. */
@@ -17,13 +26,22 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
     socketTimeout: 20_000,
   };
   const pooled = createTransport(
-    { ...options, pool: true },
+    { ...options, pool: true, maxConnections: pooledConnections },
     { from: mailFrom },
   );
   const single = createTransport(options, { from: mailFrom });
   return {
+    address: parseAddresses(mailFrom)[0]?.address ?? mailFrom,
     send: (message) => pooled.sendMail(message),
     sendAtOnce: (message) => single.sendMail(message),
     close: () => pooled.close(),
   };
+}
+
+/** Whether the mail server turned down this address or message for good. Refusing our login or sender is the operator's to mend, and may pass. */
+export function isFinalRefusal({
+  command,
+  responseCode = 0,
+}: NodemailerError): boolean {
+  return responseCode >= 550 && (command === 'RCPT TO' || command === 'DATA');
 }

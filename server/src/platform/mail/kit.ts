@@ -1,0 +1,3 @@
+export * from './layout';
+export * from './parts';
+export { colors, type Tint } from './theme';
