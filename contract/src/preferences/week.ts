@@ -21,6 +21,14 @@ export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
+/** The wall clock some minutes later, or earlier if they are negative. */
+export function timeAfter(time: string, minutes: number): string {
+  const minute = (minuteOfDay(time) + minutes + minutesPerDay) % minutesPerDay;
+  return [Math.floor(minute / 60), minute % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
 function spansOf({ days, hourFrom, hourTo }: WeeklyWindow): WeekSpan[] {
   const length = wallClockMinutes({ startTime: hourFrom, endTime: hourTo });
   return days.flatMap((day) => {

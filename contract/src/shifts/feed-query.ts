@@ -15,17 +15,11 @@ export type FeedSort = (typeof feedSorts)[number];
 
 /** A list in an address, as `type=a&type=b` or `type=a,b`. */
 function listOf<Item extends string>(
-  item: z.ZodType<Item, string>,
+  item: z.ZodType<Item>,
 ): z.ZodType<Item[], Item[] | Item> {
-  return z
-    .union([z.string(), z.array(z.string())])
-    .transform((given) =>
-      [given]
-        .flat()
-        .flatMap((part) => part.split(','))
-        .filter(Boolean),
-    )
-    .pipe(z.array(item).max(100)) as z.ZodType<Item[], Item[] | Item>;
+  const split = (given: Item[] | Item): string[] =>
+    String(given).split(',').filter(Boolean);
+  return z.preprocess(split, z.array(item).max(200));
 }
 
 function decimal(min: number, max: number): z.ZodType<number, number | string> {

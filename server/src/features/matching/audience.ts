@@ -1,0 +1,111 @@
+/** The rules run the other way: from one posting to the clinicians whom it alerts. */
+import { preferenceLimits } from '@mendshift/contract/preferences';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { licenseCovers } from '#features/clinicians/license-covers';
+import { shiftEvents } from '#features/notifications/catalogue/shifts';
+import { prepared, type Db } from '#platform/db/connect';
+import type { Shifts } from '#platform/db/schema';
+import {
+  busyTime,
+  inBox,
+  insideWindows,
+  isFree,
+  miles,
+  withinLimit,
+  type Sql,
+} from './rules';
+
+/** Verified clinicians of posting `s`'s disciplines who take its type and travel as far as facility `f`. */
+function nearby(condition: Sql): Sql {
+  return sql`
+    select * from (
+      select me.clinician_id as id, me.week_minutes, me.time_off
+      from preferences me
+      where me.verified and me.discipline = any(s.disciplines::discipline[])
+        and ${inBox('me', 'f', sql.lit(preferenceLimits.maxMiles))}
+        and ${condition} and s.type = any(me.shift_types) and ${withinLimit(miles)}
+    ) as me
+    where ${licenseCovers(sql`me.id`, sql`f.state`, sql`s.last_date`)}`;
+}
+
+/** Urgency waives her weekly windows and nothing else. */
+const suitsHerWeek = sql`(s.urgent or ${insideWindows})`;
+
+/** She knows of a posting once she has applied or been alerted, until it turns urgent or its alerts are retracted. */
+function isNews(shiftId: string | null): Sql {
+  const alertedBy = ({ name }: { name: string }): Sql => sql`(
+    select n.user_id from events e join notifications n on n.event_id = e.id
+    where e.ref_id = (select ${shiftId}::uuid) and e.name = ${sql.lit(name)} and e.retracted_because is null
+  )`;
+  return sql`
+    me.id not in (select clinician_id from applications where shift_id = (select ${shiftId}::uuid))
+    and me.id not in ${alertedBy(shiftEvents.urgent)}
+    and (s.urgent or me.id not in ${alertedBy(shiftEvents.newShift)})`;
+}
+
+/** Selects the ids of the clinicians whom a stored posting matches. */
+export function selectMatches(shiftId: string): RawBuilder<{ id: string }> {
+  return sql`
+    select me.id
+    from (
+      select id, facility_id, type::text, disciplines, urgent, first_date, last_date, starts_at, ends_at,
+        week_minutes, work_dates, work_spans
+      from shifts where id = ${shiftId} offset 0
+    ) as s,
+    lateral (select lat, lng, state from facilities where id = s.facility_id offset 0) as f,
+    lateral (
+      select me.id from (select *, ${busyTime(sql`me.id`, sql`s.starts_at`)} as busy from (${nearby(suitsHerWeek)}) as me) as me
+      where ${isFree} offset 0
+    ) as me`;
+}
+
+/** Selects those of them to whom it would be news. */
+export function selectRecipients(shiftId: string): RawBuilder<{ id: string }> {
+  return sql`select me.id from (${selectMatches(shiftId)}) as me where ${isNews(shiftId)}`;
+}
+
+type ShiftColumns<Name extends keyof Shifts> = Pick<Selectable<Shifts>, Name>;
+
+/** One way to schedule a draft. */
+export type Timing = ShiftColumns<
+  'urgent' | 'startsAt' | 'endsAt' | 'weekMinutes' | 'workDates' | 'workSpans'
+>;
+
+interface Draft extends ShiftColumns<
+  'facilityId' | 'type' | 'disciplines' | 'firstDate' | 'lastDate'
+> {
+  /** Null unless it is an edit. */
+  id: string | null;
+}
+
+/** For each timing of a draft, how many it would alert. `inRange` leaves their hours and plans aside. */
+export async function countRecipients(
+  db: Db,
+  draft: Draft,
+  timings: Timing[],
+  now: Date,
+): Promise<{ alerted: number; inRange: number }[]> {
+  const { rows } = await prepared(sql<{ alerted: number; inRange: number }>`
+    with draft as materialized (
+      select ${draft.id}::uuid as id, ${draft.facilityId}::uuid as facility_id, ${draft.type}::text as type,
+        ${draft.disciplines}::text[] as disciplines, ${draft.firstDate}::date as first_date, ${draft.lastDate}::date as last_date
+    ),
+    in_range as materialized (
+      select me.*, ${busyTime(sql`me.id`, sql`(select ${now}::timestamptz)`)} as busy
+      from draft s,
+        lateral (select lat, lng, state from facilities where id = s.facility_id offset 0) as f,
+        lateral (${nearby(sql`true`)} offset 0) as me
+    )
+    select (select count(*) from in_range) as in_range,
+      (select count(*) from in_range me where ${suitsHerWeek} and ${isFree} and ${isNews(draft.id)}) as alerted
+    from (
+      select * from draft, rows from (
+        jsonb_to_recordset(${JSON.stringify(timings)}) as (
+          urgent boolean, "startsAt" timestamptz, "endsAt" timestamptz,
+          "weekMinutes" int4multirange, "workDates" datemultirange, "workSpans" tstzmultirange
+        )
+      ) with ordinality as timing (urgent, starts_at, ends_at, week_minutes, work_dates, work_spans)
+    ) as s
+    order by s.ordinality`).execute(db);
+  return rows;
+}

@@ -1,0 +1,77 @@
+/**
+ * The rules of matching. The feed, the detail, alerts and previews are all built from these fragments, so they can't
+ * disagree. Each reads up to three rows: `me` (a clinician), `s` (a posting) and `f` (its facility, with `miles`).
+ */
+import { fullPoints, unratedStars } from '@mendshift/contract/matching';
+import { sql, type RawBuilder } from 'kysely';
+
+export type Sql = RawBuilder<unknown>;
+
+/** Null when she has no home. */
+export const miles = sql`miles_between(me.lat, me.lng, f.lat, f.lng)`;
+
+export function withinLimit(distance: Sql = sql`f.miles`): Sql {
+  return sql`${distance} <= me.max_miles`;
+}
+
+export const insideWindows = sql`s.week_minutes <@ me.week_minutes`;
+
+/** No working day is longer, which bounds how far back an overlapping booking can start. */
+const longestDay = sql`interval '25 hours'`;
+
+// Both kinds of clash first try the posting's outer bounds, which settles most without reading its working days.
+
+export const onTimeOff = sql`(me.time_off && daterange(s.first_date, s.last_date + 2) and me.time_off && s.work_dates)`;
+
+/** The value of `me.busy`: the time that her bookings take up, from `since` on. */
+export function busyTime(clinicianId: Sql, since: Sql): Sql {
+  return sql`(
+    select coalesce(range_agg(tstzrange(b.starts_at, b.ends_at)), '{}') from bookings b
+    where b.clinician_id = ${clinicianId} and b.status = 'booked' and b.starts_at > ${since} - ${longestDay}
+  )`;
+}
+
+export const mayBeBooked = sql`me.busy && tstzrange(s.starts_at, s.ends_at)`;
+
+/** Whether booking `b` is in the posting's way. */
+export const bookingClashes = sql`
+  b.clinician_id = me.id and b.status = 'booked' and b.shift_id is distinct from s.id
+  and b.starts_at between s.starts_at - ${longestDay} and s.ends_at
+  and tstzrange(b.starts_at, b.ends_at) && s.work_spans`;
+
+export const isFree = sql`
+  not (${onTimeOff} or (${mayBeBooked} and exists (select from bookings b where ${bookingClashes})))`;
+
+export const fitsFully = sql`(${insideWindows} and ${isFree})`;
+
+export const fit = sql`
+  case
+    when not (s.week_minutes && me.week_minutes and ${isFree}) then 0
+    when ${insideWindows} then 1
+    else minutes_in(s.week_minutes * me.week_minutes)::float8 / s.weekly_minutes
+  end`;
+
+export function isTagged(fitValue: Sql): Sql {
+  return sql`(${fitValue} = 1 and ${withinLimit()}) is true`;
+}
+
+const weight = (part: keyof typeof fullPoints): Sql =>
+  sql.raw(`${fullPoints[part] / 100}::float8`);
+
+/** Rounded, so that equal scores tie however their parts add up. `greatest` passes over the null of a missing home. */
+export function score(fitValue: Sql): Sql {
+  return sql`round(1e9 * (
+    ${weight('availability')} * ${fitValue}
+    + ${weight('distance')} * greatest(0, 1 - f.miles / me.max_miles)
+    + ${weight('rating')} * coalesce(f.rating_avg, ${sql.lit(unratedStars)}) / 5
+  )) / 1e9`;
+}
+
+/** A box that an index can search, just larger than the circle of `radius` miles around `center`. */
+export function inBox(row: string, center: string, radius: Sql): Sql {
+  const degrees = sql`${radius} / 69::float8`;
+  const wider = sql`${degrees} / cosd(least(89, abs(${sql.raw(center)}.lat) + ${degrees}))`;
+  const near = (column: string, margin: Sql): Sql =>
+    sql`${sql.raw(`${row}.${column} between ${center}.${column}`)} - ${margin} and ${sql.raw(`${center}.${column}`)} + ${margin}`;
+  return sql`${near('lat', degrees)} and ${near('lng', wider)}`;
+}

@@ -1,0 +1,68 @@
+import type { FeedShift } from '@mendshift/contract/shifts';
+import { sql } from 'kysely';
+import { explainMatch } from '#features/matching/explain';
+import { matchFacts, type Facts } from '#features/matching/facts';
+import {
+  rankedPostings,
+  type PageWanted,
+  type Position,
+} from '#features/matching/rank';
+import type { Sql } from '#features/matching/rules';
+import { seekerRow, type Search } from '#features/matching/search';
+import type { Seeker } from '#features/preferences/seeker';
+import { prepared, type Db } from '#platform/db/connect';
+import { shiftColumns, toShift, type ShiftRow } from '../present-shift';
+
+type CardRow = ShiftRow & Facts & Pick<FeedShift, 'saved' | 'application'>;
+
+function cardOf(shiftId: Sql): Sql {
+  return sql`lateral (
+    select ${shiftColumns}, facts.*,
+      exists (select from saved_shifts where clinician_id = me.id and shift_id = s.id offset 0) as saved,
+      (select json_build_object('id', id, 'status', status) from applications where clinician_id = me.id and shift_id = s.id) as application
+    from shifts s join facilities f on f.id = s.facility_id, ${matchFacts}
+    where s.id = ${shiftId} offset 0
+  ) as card`;
+}
+
+function toCard(row: CardRow, seeker: Seeker): FeedShift {
+  const shift = toShift(row);
+  return Object.assign(shift, {
+    distanceMiles: row.miles,
+    match: explainMatch(row, shift, seeker),
+    saved: row.saved,
+    application: row.application,
+  });
+}
+
+/** Postings of any status as a clinician sees them, in the order of `shiftIds`. */
+export async function loadCards(
+  db: Db,
+  seeker: Seeker,
+  shiftIds: readonly string[],
+  now: Date,
+): Promise<FeedShift[]> {
+  const { rows } = await prepared(sql<CardRow>`
+    select card.*
+    from ${seekerRow(seeker, now)}, unnest((select ${shiftIds}::uuid[])) with ordinality as asked (id), ${cardOf(sql`asked.id`)}
+    order by asked.ordinality`).execute(db);
+  return rows.map((row) => toCard(row, seeker));
+}
+
+/** One page of a search, in one statement. */
+export async function findCards(
+  db: Db,
+  search: Search,
+  page: PageWanted,
+): Promise<{ card: FeedShift; position: Position }[]> {
+  const { rows } = await prepared(sql<CardRow & Position>`
+    select ranked.tier, ranked.rank, card.*
+    from ${rankedPostings(search, page)}, ${cardOf(sql`ranked.id`)}
+    order by ranked.tier, ranked.rank, ranked.starts_at, ranked.id`).execute(
+    db,
+  );
+  return rows.map((row) => ({
+    card: toCard(row, search.seeker),
+    position: row,
+  }));
+}
