@@ -19,14 +19,25 @@ create table clinicians (
   verification verification_status not null,
   reject_reason text,
   revision integer not null default 1,
+  -- When she last joined the verifiers' queue.
   submitted_at timestamptz not null,
+  has_pending_license boolean not null default false,
+  is_waiting boolean not null
+    generated always as (deleted_at is null and (verification = 'pending' or has_pending_license)) stored,
   deleted_at timestamptz
 );
+comment on column clinicians.specialties is '@type Specialty[] from core';
+create index on clinicians (submitted_at, id) where is_waiting;
+
+create function license_key(typed text) returns text language sql immutable parallel safe
+return upper(regexp_replace(typed, '[^A-Za-z0-9]', '', 'g'));
 
 create table licenses (
   id uuid primary key default gen_random_uuid(),
   clinician_id uuid not null references clinicians on delete cascade,
   number text not null,
+  -- The same for 070.012345 and 070-012345.
+  number_key text not null generated always as (license_key(number)) stored,
   state text not null,
   expiry date not null,
   status verification_status not null,
@@ -34,7 +45,8 @@ create table licenses (
   created_at timestamptz not null
 );
 create index on licenses (clinician_id, state) include (status, expiry);
-create index on licenses (expiry) where status = 'verified';
+create index on licenses (expiry) where status in ('pending', 'verified');
+create index on licenses (number_key, state);
 
 create table license_files (
   license_id uuid not null references licenses on delete cascade,
@@ -71,15 +83,21 @@ create table facilities (
   rating_count integer not null default 0,
   rating_avg double precision generated always as (rating_sum::double precision / nullif(rating_count, 0)) stored
 );
+comment on column facilities.type is '@type FacilityType from core';
+create index on facilities (submitted_at, owner_id) where verification = 'pending';
 
 create type verdict as enum ('approved', 'rejected', 'revoked');
 
 create table verification_decisions (
-  id uuid primary key default gen_random_uuid(),
+  id bigint generated always as identity primary key,
   user_id uuid not null references users on delete cascade,
   admin_id uuid references users on delete set null,
   verdict verdict not null,
   reason text,
+  -- What the verifier saw, so that the next one can be shown what has changed.
+  name text not null,
+  discipline discipline,
+  address text,
   decided_at timestamptz not null
 );
-create index on verification_decisions (user_id, decided_at);
+create index on verification_decisions (user_id, id);
