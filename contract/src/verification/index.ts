@@ -54,6 +54,8 @@ export type Decision = z.infer<typeof decision>;
 const submission = account.extend({
   profile: profile.nullable(),
   facility: facility.nullable(),
+  /** It has been approved, and not revoked since. */
+  canRevoke: z.boolean(),
   /** What differs from the last approval. */
   changes: z.array(
     z.object({

@@ -1,0 +1,55 @@
+import type { Profile } from '@mendshift/contract/clinicians';
+import type { Address } from '@mendshift/contract/places';
+import { sql, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { fileRefColumns, toFileRef } from '#features/files/file-refs';
+import type { Db } from '#platform/db/connect';
+import { notFound } from '#platform/http/refusal';
+import { loadLicenses } from './licenses';
+
+export async function loadProfile(
+  db: Db,
+  id: string,
+  now: Date,
+): Promise<Profile> {
+  const { certifications, ...profile } = await db
+    .selectFrom('clinicians as c')
+    .select([
+      'c.id as userId',
+      'c.name',
+      'c.phone',
+      'c.discipline',
+      'c.specialties',
+      'c.yearsExp',
+      'c.lat as homeLat',
+      'c.lng as homeLng',
+      'c.timeZone',
+      'c.verification',
+      'c.rejectReason',
+    ])
+    .select(({ selectFrom }) => [
+      sql<Address | null>`case when zip is not null then
+        json_build_object('street', street, 'city', city, 'state', state, 'zip', zip)
+      end`.as('address'),
+      jsonArrayFrom(
+        selectFrom('certifications')
+          .innerJoin('files', 'files.id', 'certifications.fileId')
+          .select(fileRefColumns)
+          .whereRef('certifications.clinicianId', '=', 'c.id')
+          .orderBy('files.createdAt')
+          .orderBy('files.name'),
+      ).as('certifications'),
+      sql<boolean>`exists (
+        select from bookings where clinician_id = c.id and status = 'booked' and ends_at > ${now}
+      )`.as('isDisciplineLocked'),
+    ])
+    .where('c.id', '=', id)
+    .where('c.deletedAt', 'is', null)
+    .$narrowType<{ phone: NotNull }>()
+    .executeTakeFirstOrThrow(notFound);
+  return {
+    ...profile,
+    certifications: certifications.map(toFileRef),
+    licenses: await loadLicenses(db, id, now),
+  };
+}

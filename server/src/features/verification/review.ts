@@ -1,0 +1,74 @@
+import type { License } from '@mendshift/contract/clinicians';
+import type { Submission } from '@mendshift/contract/verification';
+import { deleteLicenses } from '#features/clinicians/documents';
+import {
+  verificationEvents,
+  type Decided,
+} from '#features/notifications/catalogue/verification';
+import { notify } from '#features/notifications/notify';
+import type { Tx } from '#platform/db/transact';
+import { decide } from './decide';
+
+const isPending = ({ status }: License): boolean => status === 'pending';
+
+async function decideLicenses(
+  tx: Tx,
+  { userId, role, verification }: Submission,
+  outcome: Pick<License, 'status' | 'rejectReason'>,
+): Promise<Decided> {
+  const decided = await tx
+    .updateTable('licenses')
+    .set(outcome)
+    .where('clinicianId', '=', userId)
+    .where('status', '=', 'pending')
+    .returning('state')
+    .execute();
+  return {
+    about: verification === 'verified' ? 'license' : role,
+    states: [...new Set(decided.map(({ state }) => state))].sort(),
+  };
+}
+
+/** Those that a pending license makes needless once it is approved. */
+function outlasted(licenses: License[]): License[] {
+  const pending = licenses.filter(isPending);
+  return licenses.filter(
+    (held) =>
+      !isPending(held) &&
+      pending.some(
+        ({ state, expiry }) => state === held.state && expiry >= held.expiry,
+      ),
+  );
+}
+
+export const approve = decide('approved', async (tx, submission) => {
+  const { userId, profile } = submission;
+  const data = await decideLicenses(tx, submission, {
+    status: 'verified',
+    rejectReason: null,
+  });
+  await deleteLicenses(tx, outlasted(profile?.licenses ?? []));
+  await notify(tx, verificationEvents.submissionApproved, {
+    to: [userId],
+    refId: userId,
+    data,
+  });
+  return { verification: 'verified', rejectReason: null };
+});
+
+/** Rejecting a verified clinician's new license leaves her verified. */
+export const reject = decide('rejected', async (tx, submission, reason) => {
+  const { userId, verification } = submission;
+  const decided = await decideLicenses(tx, submission, {
+    status: 'rejected',
+    rejectReason: reason,
+  });
+  await notify(tx, verificationEvents.submissionRejected, {
+    to: [userId],
+    refId: userId,
+    data: { ...decided, reason },
+  });
+  return verification === 'verified'
+    ? { verification, rejectReason: null }
+    : { verification: 'rejected', rejectReason: reason };
+});

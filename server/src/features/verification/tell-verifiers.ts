@@ -1,0 +1,42 @@
+import { verificationEvents } from '#features/notifications/catalogue/verification';
+import { notify } from '#features/notifications/notify';
+import { retract } from '#features/notifications/retract';
+import type { Tx } from '#platform/db/transact';
+import { announceChange } from '#platform/realtime/changes';
+import { loadAccount } from './accounts';
+
+const { submissionReceived } = verificationEvents;
+
+/** After any change to an account. Verifiers are notified once, when it joins the queue; otherwise their screens just refresh. */
+export async function tellVerifiers(
+  tx: Tx,
+  userId: string,
+  { wasWaiting }: { wasWaiting: boolean },
+): Promise<void> {
+  const verifiers = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .execute();
+  const to = verifiers.map(({ id }) => id);
+  const { request, name, discipline, facilityType } = await loadAccount(
+    tx,
+    userId,
+  );
+
+  if (request && name && !wasWaiting) {
+    await notify(tx, submissionReceived, {
+      to,
+      refId: userId,
+      data: { userId, name, request, discipline, facilityType },
+    });
+    return;
+  }
+  if (!request)
+    await retract(tx, {
+      refIds: [userId],
+      events: [submissionReceived],
+      because: 'settled',
+    });
+  await announceChange(tx, to, ['verifications']);
+}
