@@ -1,1 +1,45 @@
-export const reviews = {};
+export const reviews = {
+  title: 'Reviews',
+  count_one: '{{count}} review',
+  count_other: '{{count}} reviews',
+  spread: '{{stars}} of 5 stars: {{reviews}}',
+  seeAll: 'See all',
+  author: '{{name}}, {{discipline}}',
+  formerClinician: 'Former clinician',
+  none: 'No reviews yet',
+  noneMessage:
+    'Clinicians can leave one after a shift, once their timesheet is approved.',
+  write: {
+    title: 'Review',
+    question: 'How was working at {{facility}}?',
+    stars: 'Your rating',
+    verdicts: {
+      none: 'Tap a star',
+      poor: 'Poor',
+      fair: 'Fair',
+      good: 'Good',
+      great: 'Very good',
+      best: 'Excellent',
+    },
+    comment: 'Comment',
+    placeholder: 'The caseload, the team, the equipment…',
+    privacy:
+      "Others see your first name, last initial and discipline. Don't mention patients.",
+    final: "A review can't be changed once it is posted.",
+    submit: 'Post review',
+    notOpen: 'Not open for review yet',
+    thanks: 'Thanks for your review',
+    thanksMessage: 'It helps other clinicians choose where to work.',
+    seeFacility: 'See all reviews',
+    done: 'Done',
+  },
+  facility: {
+    title: 'Facility',
+    verified: 'Verified',
+    sections: 'About this facility',
+    shifts: 'Open shifts',
+    noShifts: 'No open shifts for you here',
+    noShiftsMessage:
+      "We'll alert you when this facility posts one that fits your week.",
+  },
+};

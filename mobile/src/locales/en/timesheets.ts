@@ -1,1 +1,122 @@
-export const timesheets = {};
+export const timesheets = {
+  title: 'Timesheet',
+  states: {
+    not_due: 'Timesheet not due',
+    due: 'Timesheet due',
+    draft: 'Timesheet draft',
+    submitted: 'Timesheet submitted',
+    approved: 'Timesheet approved',
+    rejected: 'Timesheet sent back',
+  },
+  statuses: {
+    draft: 'Draft',
+    submitted: 'Submitted',
+    approved: 'Approved',
+    rejected: 'Sent back',
+  },
+  scheduled: 'Scheduled {{when}}',
+  clockIn: 'Clock in',
+  clockOut: 'Clock out',
+  break: 'Break',
+  notes: 'Notes',
+  hours: 'Hours',
+  atRate: 'At {{amount}}/hr',
+  clocks: {
+    forward:
+      'The clocks went forward during this shift, so it was an hour shorter.',
+    back: 'The clocks went back during this shift, so it was an hour longer.',
+  },
+  form: {
+    breakMinutes: 'Break, minutes',
+    otherBreak: 'Other',
+    otherBreakLabel: 'Minutes of break',
+    notesPlaceholder: 'Anything that explains your hours',
+    which: 'Which {{time}}?',
+    first: 'The first ({{zone}})',
+    second: 'The second ({{zone}})',
+    saveDraft: 'Save as a draft',
+    draftSaved: 'Draft saved',
+    submit: 'Submit timesheet',
+    resubmit: 'Submit again',
+    sent: 'Sent to {{facility}}',
+  },
+  progress: {
+    draft: 'Hours round to the nearest quarter hour.',
+    submitted: 'Sent {{when}}. Waiting for approval.',
+    approved: 'Approved {{when}}. These hours are final.',
+    rejected: 'Sent back {{when}} to be corrected.',
+  },
+  sentBackBy: 'Sent back by {{facility}}',
+  sentBackBefore: 'Sent back earlier',
+  none: {
+    title: 'No timesheet yet',
+    closedTitle: 'No timesheet for this day',
+    forFacility:
+      "{{name}} submits it after the shift. We'll tell you when it arrives.",
+  },
+  rate: 'Rate this facility',
+  approve: 'Approve',
+  reject: 'Reject',
+  approving: {
+    title: 'Approve {{hours}} hours?',
+    message:
+      "That's {{pay}} for {{name}} on {{day}}. An approved timesheet can't be changed.",
+    done: 'Approved {{hours}} hours for {{name}}',
+  },
+  rejecting: {
+    title: 'Reject this timesheet?',
+    message:
+      '{{name}} will see your reason, and can correct it and submit it again.',
+    label: 'Reason',
+    placeholder: 'Our log shows a 4:00 PM clock-out.',
+    confirm: 'Send back',
+    done: 'Sent back to {{name}}',
+  },
+  queue: {
+    filter: 'Timesheets to show',
+    submitted: 'Waiting',
+    approved: 'Approved',
+    rejected: 'Sent back',
+    hours: '{{hours}} h',
+    withBreak: '{{times}} · {{minutes}} min break',
+    noBreak: '{{times}} · no break',
+    corrected: 'Corrected',
+  },
+  versusSchedule: {
+    same: 'As scheduled',
+    over: '{{time}} over schedule',
+    under: '{{time}} under schedule',
+  },
+  empty: {
+    submitted: {
+      title: 'No timesheets waiting',
+      message:
+        "Clinicians submit their hours after each shift. We'll tell you when one arrives.",
+    },
+    approved: {
+      title: 'Nothing approved yet',
+      message: 'Timesheets that you approve are kept here, ready to export.',
+    },
+    rejected: {
+      title: 'Nothing sent back',
+      message: 'A timesheet that you reject stays here until it is corrected.',
+    },
+  },
+  export: {
+    title: 'Export approved hours',
+    period: 'Period',
+    thisWeek: 'This week',
+    lastWeek: 'Last week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    from: 'From',
+    to: 'To',
+    pay: 'Pay',
+    about: 'A CSV file for a spreadsheet, with one row for each day worked.',
+    none: 'No approved timesheets in these dates. Try another period.',
+    count_one: '{{count}} timesheet, as a CSV file for a spreadsheet.',
+    count_other: '{{count}} timesheets, as a CSV file for a spreadsheet.',
+    download: 'Download CSV',
+  },
+};
