@@ -3,6 +3,7 @@ import {
   defineRoute,
   disciplines,
   dollars,
+  id,
   line,
   localDate,
   localTime,
@@ -185,6 +186,8 @@ export const postingRoutes = {
     path: '/shifts/days-preview',
     summary: 'The working days that a posting would have',
     access: ['facility'],
+    /** The posting that is being edited, whose started days stay. */
+    query: z.object({ shiftId: id.optional() }),
     body: postingHours,
     reply: daysPreview,
   }),

@@ -1,12 +1,14 @@
 import { toCents } from '@mendshift/contract/core';
 import {
-  wallClockMinutes,
+  addDays,
+  endsNextDay,
   weekdayOf,
   workingDates,
   type Posting,
   type PostingHours,
 } from '@mendshift/contract/shifts';
 import type { Selectable } from 'kysely';
+import { toWeekMinutes } from '#features/preferences/ranges';
 import type { Shifts } from '#platform/db/schema';
 import { elapsedMinutes, type WorkingDay } from './plan-days';
 
@@ -43,22 +45,6 @@ type PostingColumns = HoursColumns &
     | 'arrivalNotes'
   >;
 
-const weekInMinutes = 10_080;
-
-function weekMinutes(weekdays: number[], hours: PostingHours): string {
-  const ranges = weekdays.flatMap((weekday) => {
-    const from =
-      weekday * 1440 +
-      Number(hours.startTime.slice(0, 2)) * 60 +
-      Number(hours.startTime.slice(3));
-    const to = from + wallClockMinutes(hours);
-    return to <= weekInMinutes
-      ? [`[${from},${to})`]
-      : [`[${from},${weekInMinutes})`, `[0,${to - weekInMinutes})`];
-  });
-  return `{${ranges.join()}}`;
-}
-
 export function paidMinutesOf(hours: PostingHours, days: WorkingDay[]): number {
   return days.reduce(
     (sum, day) => sum + elapsedMinutes(day) - hours.breakMinutes,
@@ -78,6 +64,7 @@ export function hoursColumns(
     hours.type === 'full_time'
       ? hours.weekdays
       : [...new Set(workingDates(hours).map(weekdayOf))].sort();
+  const passesMidnight = endsNextDay(hours) && hours.endTime !== '00:00';
   return {
     type: hours.type,
     firstDate: first.date,
@@ -90,9 +77,11 @@ export function hoursColumns(
     endsAt: last.endsAt,
     dayCount: days.length,
     paidMinutes: paidMinutesOf(hours, days),
-    weekMinutes: weekMinutes(weekdays, hours),
+    weekMinutes: toWeekMinutes([
+      { days: weekdays, hourFrom: hours.startTime, hourTo: hours.endTime },
+    ]),
     workSpans: `{${days.map((day) => `[${day.startsAt.toISOString()},${day.endsAt.toISOString()})`).join()}}`,
-    workDates: `{${days.map(({ date }) => `[${date},${date}]`).join()}}`,
+    workDates: `{${days.map(({ date }) => `[${date},${passesMidnight ? addDays(date, 1) : date}]`).join()}}`,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Posting, Shift } from '@mendshift/contract/shifts';
 import type { Tx } from '#platform/db/transact';
+import { alertMatches } from './alerts';
 import { postingColumns } from './columns';
 import { loadShift } from './load-shifts';
 import { planDays } from './plan-days';
@@ -23,5 +24,6 @@ export async function publishShift(
     .returning(['id', 'facilityId'])
     .executeTakeFirstOrThrow();
   await saveDays(tx, shift, days);
+  await alertMatches(tx, shift.id);
   return loadShift(tx, shift.id);
 }
