@@ -5,10 +5,6 @@ return 2 * 3958.8 * asin(sqrt(float8smaller(1,
   sin(radians(lat2 - lat1) / 2) ^ 2 + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2
 )));
 
-create function minutes_in(spans int4multirange) returns integer
-language sql immutable parallel safe
-return (select sum(upper(span) - lower(span)) from unnest(spans) as span);
-
 -- "St. María's" and "st marias" share a key.
 create function search_key(words text) returns text
 language sql immutable parallel safe
@@ -48,19 +44,47 @@ for each row execute function copy_profile_to_preferences();
 alter table facilities add column name_key text not null generated always as (search_key(name)) stored;
 create index facilities_by_place on facilities (lng, lat) include (id, rating_avg);
 
-alter table shifts
-  add column weekly_minutes integer not null generated always as (minutes_in(week_minutes)) stored,
-  -- A salary counts as its midpoint over 2,080 hours.
-  add column hourly_cents double precision not null
-    generated always as (coalesce(rate_cents, (salary_min_cents + salary_max_cents)::float8 / 2 / 2080)) stored;
+-- The open postings, once for each discipline, with only what the feed filters and ranks by. A trigger keeps it.
+create table listings (
+  shift_id uuid not null references shifts on delete cascade,
+  facility_id uuid not null,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null,
+  -- Negated, so that every order of the feed is ascending. A salary counts as its midpoint over 2,080 hours.
+  pay_rank double precision not null,
+  discipline discipline not null,
+  type shift_type not null,
+  first_date date not null,
+  -- True for one row of each posting, which a clinician sees before she has named her discipline.
+  is_first boolean not null,
+  specialty text not null,
+  week_minutes int4multirange not null,
+  work_dates datemultirange not null,
+  primary key (shift_id, discipline)
+);
+create index listings_by_facility on listings (facility_id, discipline) include (
+  shift_id, type, starts_at, ends_at, pay_rank, first_date, is_first, week_minutes, work_dates, specialty
+);
+create index listings_by_start on listings (starts_at, shift_id);
+create index listings_by_pay on listings (pay_rank, starts_at, shift_id);
 
--- The feed filters and ranks from this index alone, and reads only a page of rows.
-create index shifts_listed on shifts (facility_id)
-  include (
-    id, starts_at, ends_at, hourly_cents, first_date, last_date, type, weekly_minutes, disciplines, week_minutes, specialty
-  ) where status = 'open';
-create index shifts_by_start on shifts (starts_at, id) where status = 'open';
-create index shifts_by_pay on shifts ((-hourly_cents), starts_at, id) where status = 'open';
+create function copy_shift_to_listings() returns trigger language plpgsql as $$
+begin
+  if tg_op = 'UPDATE' then
+    delete from listings where shift_id = new.id;
+  end if;
+  insert into listings
+  select new.id, new.facility_id, new.starts_at, new.ends_at,
+    -coalesce(new.rate_cents, (new.salary_min_cents + new.salary_max_cents)::float8 / 2 / 2080),
+    discipline::discipline, new.type, new.first_date,
+    discipline = new.disciplines[1], new.specialty, new.week_minutes, new.work_dates
+  from unnest(new.disciplines) as discipline
+  where new.status = 'open';
+  return null;
+end $$;
+
+create trigger copy_to_listings after insert or update on shifts
+for each row execute function copy_shift_to_listings();
 
 create table saved_shifts (
   clinician_id uuid not null references users on delete cascade,

@@ -44,7 +44,10 @@ function isNews(shiftId: string | null): Sql {
 }
 
 /** Selects the ids of the clinicians whom a stored posting matches. */
-export function selectMatches(shiftId: string): RawBuilder<{ id: string }> {
+export function selectMatches(
+  shiftId: string,
+  condition: Sql = sql`true`,
+): RawBuilder<{ id: string }> {
   return sql`
     select me.id
     from (
@@ -55,13 +58,13 @@ export function selectMatches(shiftId: string): RawBuilder<{ id: string }> {
     lateral (select lat, lng, state from facilities where id = s.facility_id offset 0) as f,
     lateral (
       select me.id from (select *, ${busyTime(sql`me.id`, sql`s.starts_at`)} as busy from (${nearby(suitsHerWeek)}) as me) as me
-      where ${isFree} offset 0
+      where ${condition} and ${isFree} offset 0
     ) as me`;
 }
 
 /** Selects those of them to whom it would be news. */
 export function selectRecipients(shiftId: string): RawBuilder<{ id: string }> {
-  return sql`select me.id from (${selectMatches(shiftId)}) as me where ${isNews(shiftId)}`;
+  return selectMatches(shiftId, isNews(shiftId));
 }
 
 type ShiftColumns<Name extends keyof Shifts> = Pick<Selectable<Shifts>, Name>;

@@ -17,7 +17,7 @@ import {
 export async function countPostings(db: Db, search: Search): Promise<number> {
   const { rows } = await prepared(sql<{ count: number }>`
     select count(*) from ${searchRows(search)}, lateral (
-      select from (${wantedFacilities(search)}) as f, ${postingsThere(sql``)} limit ${sql.lit(feedCountLimit)}
+      select from (${wantedFacilities(search)}) as f, ${postingsThere(search, sql``)} limit ${sql.lit(feedCountLimit)}
     ) as found`).execute(db);
   return rows[0]?.count ?? 0;
 }
@@ -34,7 +34,7 @@ export async function countFitsByDate(
 ): Promise<DayOfFits[]> {
   const { rows } = await prepared(sql<DayOfFits>`
     select s.first_date as date, count(*)
-    from ${searchRows(search)}, lateral (${reachableFacilities(search)}) as f, ${postingsThere(sql`s.first_date`, fitsFully)}
+    from ${searchRows(search)}, lateral (${reachableFacilities(search)}) as f, ${postingsThere(search, sql`s.first_date`, fitsFully)}
     group by date order by date`).execute(db);
   return rows;
 }
@@ -75,7 +75,7 @@ export async function countFitsUnder(
   const { rows } = await prepared(sql<{ count: number }>`
     with free as materialized (
       select s.week_minutes, array_agg(f.miles) as distances
-      from ${searchRows(widest)}, lateral (${reachableFacilities(widest)}) as f, ${postingsThere(sql`s.week_minutes`, isFree)}
+      from ${searchRows(widest)}, lateral (${reachableFacilities(widest)}) as f, ${postingsThere(widest, sql`s.week_minutes`, isFree)}
       group by s.week_minutes
     )
     select (select count(*) from free as s, unnest(s.distances) as f (miles) where ${insideWindows} and ${withinLimit()})

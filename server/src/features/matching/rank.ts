@@ -29,82 +29,86 @@ const top: Position = {
   id: '00000000-0000-0000-0000-000000000000',
 };
 
-/** The first of `rows` that follow the position `seen`. */
-function next(tier: 0 | 1, rows: Sql, count: Sql = sql`seen.count`): Sql {
+/** Those of `rows` that follow the position `seen`. */
+function unseen(tier: 0 | 1, rows: Sql): Sql {
   return sql`
     select ${sql.lit(tier)} as tier, * from (${rows}) as listed
-    where ${tier ? sql`seen.tier = 0 or` : sql`seen.tier = 0 and`} (rank, starts_at, id) > (seen.rank, seen.starts_at, seen.id)
-    order by rank, starts_at, id limit ${count}`;
+    where seen.tier = 0 ${sql.raw(tier ? 'or' : 'and')} (rank, starts_at, id) > (seen.rank, seen.starts_at, seen.id)`;
+}
+
+function firstOf(rows: Sql, count: Sql = sql`seen.count`): Sql {
+  return sql`select * from (${rows}) as page order by rank, starts_at, id limit ${count}`;
 }
 
 const keyColumns = sql`s.starts_at, s.id`;
 
 /**
- * Tagged postings all have a fit of 1, so their score is their facility's. Facilities are walked best first, and
- * PostgreSQL's incremental sort stops the walk once the page is full.
+ * For an order in which a posting's rank is its facility's. Facilities are walked best first, and the walk stops
+ * when the page is full and the next one no longer ties.
  */
-function tagged(search: Search): Sql {
-  return sql`
+function byFacility(
+  search: Search,
+  facilities: Sql,
+  rank: Sql,
+  condition?: Sql,
+): Sql {
+  const walk = sql`
     select f.rank, s.*
     from (
-      select * from (select f.*, -${score(sql`1`)} as rank from (${reachableFacilities(search)}) as f offset 0) as f
+      select * from (select f.*, ${rank} as rank from (${facilities}) as f offset 0) as f
       where f.rank >= seen.rank order by f.rank
-    ) as f, ${postingsThere(keyColumns, fitsFully)}`;
+    ) as f, ${postingsThere(search, keyColumns, condition)}`;
+  return firstOf(
+    sql`${unseen(0, walk)} order by rank fetch first (seen.count) rows with ties`,
+  );
 }
 
-function untaggedAt(facilities: Sql, condition?: Sql): Sql {
-  return sql`
+function untaggedAt(search: Search, facilities: Sql): Sql {
+  return unseen(
+    1,
+    sql`
     select -${score(sql`s.fit`)} as rank, ${keyColumns}
-    from (${facilities}) as f, ${postingsThere(sql`${keyColumns}, ${fit} as fit`, condition)}
-    where not ${isTagged(sql`s.fit`)}`;
+    from (${facilities}) as f, ${postingsThere(search, sql`${keyColumns}, ${fit} as fit`)}
+    where not ${isTagged(sql`s.fit`)} offset 0`,
+  );
 }
 
 /**
- * Any pageful of untagged postings gives a rank that the true page can't be worse than. One is drawn from the most
- * promising facilities, and then only those whose best possible score reaches it are read.
+ * Any pageful of untagged postings sets a bar that the true page must reach. One is drawn from the most promising
+ * facilities, and then only those whose best possible score reaches the bar are read.
  */
 function untagged(search: Search, count: Sql): Sql {
   const bestFit = sql`(not isempty(me.week_minutes))::int`;
-  const sample = sql`${untaggedAt(sql`table promising`)} limit 5 * seen.count`;
-  const bar = sql`select rank from (${next(1, sample)}) as page order by rank offset seen.count - 1`;
+  const sample = sql`${untaggedAt(search, sql`table promising`)} limit 4 * seen.count`;
+  const bar = sql`select rank from (${sample}) as sample order by rank offset seen.count - 1 limit 1`;
   return sql`
     with promising as materialized (
       select f.*, -${score(bestFit)} as best from (${wantedFacilities(search)}) as f order by best
     )
-    ${next(1, untaggedAt(sql`select * from promising where best <= coalesce((${bar}), 0)`), count)}`;
+    ${firstOf(untaggedAt(search, sql`select * from promising where best <= coalesce((${bar}), 0)`), count)}`;
 }
 
+/** Tagged postings all have a fit of 1, so their score is their facility's. The rest are read only if room is left. */
 function byMatch(search: Search): Sql {
   return sql`
-    with tagged as (${next(0, tagged(search))})
+    with tagged as (${byFacility(search, reachableFacilities(search), sql`-${score(sql`1`)}`, fitsFully)})
     table tagged union all (${untagged(search, sql`seen.count - (select count(*) from tagged)`)})`;
 }
 
 function byDistance(search: Search): Sql {
-  return next(
-    0,
-    sql`
-    select f.miles as rank, s.*
-    from (select * from (${wantedFacilities(search)}) as f where f.miles >= seen.rank order by f.miles) as f,
-      ${postingsThere(keyColumns)}`,
-  );
+  return byFacility(search, wantedFacilities(search), sql`f.miles`);
 }
 
 /** With few facilities it reads all their postings; with no bound on them it follows an index that is in order. */
 function byPosting(search: Search, rank: Sql, seek: Sql = sql`true`): Sql {
   const columns = sql`${rank} as rank, ${keyColumns}`;
-  if (radiusOf(search) || search.filters.facilityIds) {
-    return next(
-      0,
-      sql`select s.* from (${wantedFacilities(search)}) as f, ${postingsThere(columns)}`,
-    );
-  }
-  return next(
-    0,
-    sql`
-    select ${columns} from (${wantedPostings}) as s
-    where ${seek} and (select ${ratedEnough} from facilities f where f.id = s.facility_id)`,
-  );
+  const rows =
+    radiusOf(search) || search.filters.facilityIds
+      ? sql`select s.* from (${wantedFacilities(search)}) as f, ${postingsThere(search, columns)}`
+      : sql`
+        select ${columns} from (${wantedPostings(search)}) as s
+        where ${seek} and (select ${ratedEnough} from facilities f where f.id = s.facility_id)`;
+  return firstOf(unseen(0, rows));
 }
 
 const byDate = (search: Search): Sql =>
@@ -114,7 +118,7 @@ const sorts: Record<FeedSort, (search: Search) => Sql> = {
   match: byMatch,
   distance: (search) =>
     search.seeker.origin ? byDistance(search) : byDate(search),
-  pay: (search) => byPosting(search, sql`-s.hourly_cents`),
+  pay: (search) => byPosting(search, sql`s.pay_rank`),
   date: byDate,
 };
 

@@ -19,9 +19,7 @@ export const insideWindows = sql`s.week_minutes <@ me.week_minutes`;
 /** No working day is longer, which bounds how far back an overlapping booking can start. */
 const longestDay = sql`interval '25 hours'`;
 
-// Both kinds of clash first try the posting's outer bounds, which settles most without reading its working days.
-
-export const onTimeOff = sql`(me.time_off && daterange(s.first_date, s.last_date + 2) and me.time_off && s.work_dates)`;
+const onTimeOff = sql`me.time_off && s.work_dates`;
 
 /** The value of `me.busy`: the time that her bookings take up, from `since` on. */
 export function busyTime(clinicianId: Sql, since: Sql): Sql {
@@ -31,6 +29,7 @@ export function busyTime(clinicianId: Sql, since: Sql): Sql {
   )`;
 }
 
+/** A quick test by the posting's outer bounds, which clears most without reading any booking. */
 export const mayBeBooked = sql`me.busy && tstzrange(s.starts_at, s.ends_at)`;
 
 /** Whether booking `b` is in the posting's way. */
@@ -44,11 +43,15 @@ export const isFree = sql`
 
 export const fitsFully = sql`(${insideWindows} and ${isFree})`;
 
+function minutesIn(spans: Sql): Sql {
+  return sql`(select sum(upper(span) - lower(span))::float8 from (select unnest(${spans}) as span) as spans)`;
+}
+
 export const fit = sql`
   case
     when not (s.week_minutes && me.week_minutes and ${isFree}) then 0
     when ${insideWindows} then 1
-    else minutes_in(s.week_minutes * me.week_minutes)::float8 / s.weekly_minutes
+    else ${minutesIn(sql`s.week_minutes * me.week_minutes`)} / ${minutesIn(sql`s.week_minutes`)}
   end`;
 
 export function isTagged(fitValue: Sql): Sql {

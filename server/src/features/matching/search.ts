@@ -29,7 +29,7 @@ export interface Search {
 /** The row `me` of the rules. */
 export function seekerRow(seeker: Seeker, now: Date): Sql {
   return sql`(
-    select ${seeker.id}::uuid as id, ${seeker.discipline}::text as discipline, ${seeker.maxMiles}::float8 as max_miles,
+    select ${seeker.id}::uuid as id, ${seeker.discipline}::discipline as discipline, ${seeker.maxMiles}::float8 as max_miles,
       ${seeker.origin?.lat ?? null}::float8 as lat, ${seeker.origin?.lng ?? null}::float8 as lng,
       ${toWeekMinutes(seeker.windows)}::int4multirange as week_minutes,
       ${toDateRanges(seeker.timeOff)}::datemultirange as time_off,
@@ -86,23 +86,24 @@ export function reachableFacilities(search: Search): Sql {
   return facilitiesWithin(search, sql`least(wanted.radius, me.max_miles)`);
 }
 
-/**
- * The postings that pass the filters. Every column comes from the index `shifts_listed`, except the working days,
- * which are too long for it and are fetched only for the few postings that may clash.
- */
-export const wantedPostings = sql`
-  select id, facility_id, starts_at, ends_at, first_date, last_date, hourly_cents, week_minutes, weekly_minutes,
-    (select work_dates from shifts where id = listed.id), (select work_spans from shifts where id = listed.id)
-  from shifts as listed
-  where status = 'open' and starts_at > wanted.now
-    and (me.discipline = any(disciplines) or me.discipline is null)
-    and first_date between wanted.from_date and wanted.to_date
-    and (wanted.types is null or type = any(wanted.types))
-    and (wanted.specialties is null or specialty = any(wanted.specialties))`;
+/** The postings that pass the filters. Their working days are fetched only for the few that may clash with a booking. */
+export function wantedPostings({ seeker }: Search): Sql {
+  return sql`
+    select shift_id as id, *, (select work_spans from shifts where id = shift_id)
+    from listings
+    where ${sql.raw(seeker.discipline ? 'discipline = me.discipline' : 'is_first')} and starts_at > wanted.now
+      and first_date between wanted.from_date and wanted.to_date
+      and (wanted.types is null or type = any(wanted.types))
+      and (wanted.specialties is null or specialty = any(wanted.specialties))`;
+}
 
 /** Joins to each facility `f` its wanted postings, as `s`. */
-export function postingsThere(columns: Sql, condition: Sql = sql`true`): Sql {
+export function postingsThere(
+  search: Search,
+  columns: Sql,
+  condition: Sql = sql`true`,
+): Sql {
   return sql`lateral (
-    select ${columns} from (${wantedPostings}) as s where s.facility_id = f.id and ${condition} offset 0
+    select ${columns} from (${wantedPostings(search)}) as s where s.facility_id = f.id and ${condition} offset 0
   ) as s`;
 }
