@@ -1,1 +1,65 @@
-export const profile = {};
+export const profile = {
+  edit: 'Edit profile',
+  experience_zero: 'Under a year of experience',
+  experience_one: '{{count}} year of experience',
+  experience_other: '{{count}} years of experience',
+  noHome: 'Add your home address',
+  credentials: 'Credentials',
+  manage: 'Manage',
+  preferences: 'Your week, travel distance and shift types',
+  setup: {
+    title: 'Set up your profile',
+    intro:
+      'Facilities only book verified clinicians. You can browse shifts while we check your license.',
+    about: 'About you',
+    name: 'Full name',
+    nameHint: 'As it appears on your license.',
+    phone: 'Phone',
+    phoneHint: 'A facility sees it only once you are booked.',
+    practice: 'Your practice',
+    discipline: 'Discipline',
+    specialties: 'Specialties',
+    years: 'Years of experience',
+    home: 'Home address',
+    homeHint:
+      'It gives you distances and alerts for shifts nearby. Facilities never see it, and you can add it later.',
+    license: 'License',
+    nthLicense: 'License {{position}}',
+    addLicense: 'Add another license',
+    newName:
+      "A new name is verified again. You can't apply or accept offers until then. Booked shifts stay booked.",
+    newDiscipline:
+      "A new discipline is verified again, and your open applications are withdrawn. You can't apply until it is approved.",
+  },
+  licenses: {
+    add: 'Add license',
+    renewTitle: 'Renew license',
+    correctTitle: 'Correct license',
+    state: 'Issuing state',
+    number: 'License number',
+    expiry: 'Expiry date',
+    files: 'Copy of your license',
+    numbered: 'No. {{number}}',
+    goodThrough: 'Good through {{date}}',
+    expiredOn: 'Expired {{date}}',
+    expiresIn_zero: 'Expires today',
+    expiresIn_one: 'Expires tomorrow',
+    expiresIn_other: 'Expires in {{count}} days',
+    beingRenewed: 'Its renewal is being reviewed.',
+    staysValid:
+      'Your current license keeps covering you while we review this one.',
+    renew: 'Renew',
+    correct: 'Correct',
+    remove: 'Remove',
+    removeTitle: 'Remove your {{state}} license?',
+    removeMessage:
+      'Its files are deleted too. To use it again, you would submit it for a new review.',
+    removed: 'License removed',
+  },
+  certifications: {
+    title: 'Certifications',
+    hint: 'Optional. A BLS card, a specialty certificate or a compact privilege.',
+    add: 'Add',
+    edit: 'Edit',
+  },
+};

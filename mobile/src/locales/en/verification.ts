@@ -1,1 +1,117 @@
-export const verification = {};
+export const verification = {
+  status: {
+    draft: 'Not set up',
+    pending: 'Pending',
+    verified: 'Verified',
+    rejected: 'Rejected',
+    expired: 'Expired',
+  },
+  banner: {
+    pending: 'Verification pending',
+    waiting: {
+      clinician:
+        "We're checking your credentials. You can browse and save shifts now, and apply once you're verified.",
+      facility:
+        "We're checking your details. You can post shifts once your facility is verified.",
+    },
+    rejected: "We couldn't verify your account",
+    resubmit: 'Correct and resubmit',
+    expired: 'Your license has expired',
+    renewMessage: 'Upload your renewal to apply for shifts again.',
+    renew: 'Upload renewal',
+  },
+  form: {
+    submit: 'Submit for verification',
+    resubmit: 'Resubmit',
+    save: 'Save changes',
+    uploading: 'Uploading…',
+    submitted: 'Submitted for verification',
+    saved: 'Changes saved',
+  },
+  links: {
+    notifications: 'Email, push and quiet hours',
+    settings: 'Language, your data and sign out',
+  },
+  roles: {
+    label: 'Kind of account',
+    all: 'All',
+    clinician: 'Clinicians',
+    facility: 'Facilities',
+  },
+  role: { clinician: 'Clinician', facility: 'Facility' },
+  request: {
+    new: 'New account',
+    license: 'New license',
+    change: 'Details changed',
+    resubmission: 'Resubmitted',
+  },
+  queue: {
+    title: 'Verification queue',
+    waiting: 'Waiting',
+    longest: 'Longest wait',
+    order: 'Oldest first',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    empty: 'Nothing to verify',
+    emptyMessage: 'New submissions appear here as they arrive.',
+    placeholder: 'Choose a submission to check it against its documents.',
+  },
+  accounts: {
+    search: 'Name, email or license number',
+    none: 'No accounts yet',
+    noneMessage: 'Clinicians and facilities appear here when they sign up.',
+    noMatch: 'No accounts match',
+    noMatchMessage: 'Try part of a name or email, or a whole license number.',
+    clear: 'Clear search',
+    placeholder: 'Choose an account to see its credentials and history.',
+  },
+  submission: {
+    submitted: 'Submitted {{when}}',
+    notSetUp: 'This person has signed in but has not submitted anything yet.',
+    changed: 'Changed since the last approval',
+    fields: { name: 'Name', discipline: 'Discipline', address: 'Address' },
+    expiry: 'Expires',
+    lastTime: {
+      rejected: 'Rejected last time',
+      revoked: 'This account was revoked',
+    },
+    was: 'Was {{before}}',
+    license: '{{state}} license',
+    duplicate: 'Duplicate license number',
+    duplicateMessage: '{{name}} has the same number in this state.',
+    openDuplicate: 'Open that account',
+    history: 'Decisions',
+    verdicts: {
+      approved: 'Approved',
+      rejected: 'Rejected',
+      revoked: 'Revoked',
+    },
+    formerVerifier: 'Former verifier',
+  },
+  decide: {
+    edited: 'This submission changed while you had it open.',
+    acknowledge: "I've checked it again",
+    next: 'Next submission',
+    reason: 'Reason',
+    approve: 'Approve',
+    approved: 'Approved: {{name}}',
+    reject: {
+      label: 'Reject',
+      title: 'Reject this submission?',
+      message:
+        '{{name}} will see your reason, and can correct it and resubmit.',
+      placeholder: 'Say what to correct',
+      done: 'Sent back to {{name}}',
+    },
+    revoke: {
+      label: 'Revoke',
+      button: 'Revoke verification',
+      title: 'Revoke {{name}}?',
+      clinician:
+        'Their future bookings and open applications are cancelled, and the facilities are told. Only they see your reason.',
+      facility:
+        'Its open postings and future bookings are cancelled, and the clinicians are told. Only the facility sees your reason.',
+      done: 'Verification revoked',
+    },
+  },
+};

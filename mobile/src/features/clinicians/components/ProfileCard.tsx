@@ -1,0 +1,58 @@
+import type { Profile } from '@mendshift/contract/clinicians';
+import { addressLine } from '@mendshift/contract/places';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Identity } from '@/features/verification/components/Identity';
+import { useFormat } from '@/hooks/useFormat';
+
+interface ProfileCardProps {
+  profile: Profile;
+  email: string;
+  /** Follows the contact details. */
+  children?: ReactNode;
+}
+
+export function ProfileCard({
+  profile,
+  email,
+  children,
+}: ProfileCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card gap="md">
+      <Identity
+        name={profile.name}
+        kind={t(`disciplines.${profile.discipline}`)}
+        status={profile.verification}
+      />
+      <Divider />
+      <Row wrap>
+        {profile.specialties.map((specialty) => (
+          <Tag
+            key={specialty}
+            tone="info"
+            label={t(`specialties.${specialty}`)}
+          />
+        ))}
+      </Row>
+      <Stack gap="sm">
+        <InfoRow icon="award">
+          {t('profile.experience', { count: profile.yearsExp })}
+        </InfoRow>
+        <InfoRow icon="mail">{email}</InfoRow>
+        <InfoRow icon="phone">{format.phone(profile.phone)}</InfoRow>
+        {profile.address && (
+          <InfoRow icon="home">{addressLine(profile.address)}</InfoRow>
+        )}
+        {children}
+      </Stack>
+    </Card>
+  );
+}

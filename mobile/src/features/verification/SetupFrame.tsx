@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryState, type Query } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useGo } from '@/hooks/useGo';
+
+interface SetupFrameProps<Saved> {
+  title: string;
+  /** What is being edited. A new account has nothing yet, and nowhere to go back to. */
+  query: Query<Saved> | undefined;
+  children: (saved?: Saved) => ReactNode;
+}
+
+/** The screen around a profile's or a facility's form. */
+export function SetupFrame<Saved>({
+  title,
+  query,
+  children,
+}: SetupFrameProps<Saved>): ReactNode {
+  const { t } = useTranslation();
+  const go = useGo();
+  return (
+    <Screen
+      title={title}
+      width="form"
+      scroll={false}
+      onBack={query && go.back}
+      actions={
+        !query && (
+          <IconButton
+            icon="settings"
+            label={t('common.screens.Settings')}
+            onPress={() => go.to('Settings')}
+          />
+        )
+      }
+    >
+      {query ? <QueryState query={query}>{children}</QueryState> : children()}
+    </Screen>
+  );
+}
