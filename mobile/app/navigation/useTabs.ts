@@ -4,6 +4,7 @@ import { tabIcons, tabsByRole, type TabName } from '@/constants/tabs';
 import { useUser } from '@/features/auth/useUser';
 import { useCountUnreadAlertsQuery } from '@/features/notifications/api';
 import { useSummarizeScheduleQuery } from '@/features/schedule/api';
+import { useCountQueueQuery } from '@/features/verification/api';
 
 function useBadges(): Partial<Record<TabName, number>> {
   const { role } = useUser();
@@ -11,8 +12,12 @@ function useBadges(): Partial<Record<TabName, number>> {
   const schedule = useSummarizeScheduleQuery(undefined, {
     skip: role !== 'facility',
   });
+  const { data: queue } = useCountQueueQuery(undefined, {
+    skip: role !== 'admin',
+  });
 
   return {
+    Queue: queue && queue.clinician + queue.facility,
     Alerts: alerts.data?.count,
     Applicants: schedule.data?.applicants.applied,
   };

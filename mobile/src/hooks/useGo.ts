@@ -28,21 +28,21 @@ export function useGo(): Go {
 
   return useMemo(() => {
     const openWith =
-      (stackAction: typeof StackActions.push | typeof StackActions.replace) =>
+      (move: 'push' | 'replace') =>
       (...[screen, params]: Destination): void =>
         navigation.dispatch(
           role && isTabOf(role, screen)
             ? CommonActions.navigate('Tabs', { screen, params }, { pop: true })
-            : stackAction(screen, params),
+            : StackActions[move](screen, params),
         );
-    const push = openWith(StackActions.push);
+    const push = openWith('push');
 
     return {
       to: (...destination) => {
         // The second tap of a double tap comes from a screen that is already covered.
         if (navigation.isFocused()) push(...destination);
       },
-      replace: openWith(StackActions.replace),
+      replace: openWith('replace'),
       back: () => {
         if (navigation.isFocused() && navigation.canGoBack())
           navigation.goBack();

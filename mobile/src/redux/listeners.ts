@@ -26,8 +26,8 @@ listeners.startListening({
 
 listeners.startListening({
   predicate: (_action, state) => state.device.language !== i18n.language,
-  effect: async (_action, { getState }) => {
-    await i18n.changeLanguage(getState().device.language);
+  effect: async (_action, store) => {
+    await i18n.changeLanguage(store.getState().device.language);
   },
 });
 

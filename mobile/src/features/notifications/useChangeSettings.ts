@@ -8,7 +8,7 @@ import { attempt } from '@/services/feedback';
 import { notificationsApi, useUpdateAlertSettingsMutation } from './api';
 
 interface SettingsActions {
-  /** For a switch or a chip: shows a failure by itself. */
+  /** For a switch or a chip, which moves at once and goes back on a failure. */
   onChange: (change: NotificationSettingsChange) => void;
   /** For a form, which waits for the outcome. */
   onSave: (change: NotificationSettingsChange) => Promise<void>;
@@ -22,7 +22,7 @@ export function useChangeSettings(): SettingsActions {
   const dispatch = useAppDispatch();
   const [update] = useUpdateAlertSettingsMutation();
 
-  function onSave(body: NotificationSettingsChange): Promise<void> {
+  function onChange(body: NotificationSettingsChange): void {
     const showAtOnce = notificationsApi.util.updateQueryData(
       'getAlertSettings',
       undefined,
@@ -35,8 +35,12 @@ export function useChangeSettings(): SettingsActions {
         })),
       }),
     );
-    return undoOnFailure(dispatch(showAtOnce), update({ body }));
+    void attempt(() => undoOnFailure(dispatch(showAtOnce), update({ body })));
   }
 
-  return { onSave, onChange: (change) => void attempt(() => onSave(change)) };
+  async function onSave(body: NotificationSettingsChange): Promise<void> {
+    await update({ body }).unwrap();
+  }
+
+  return { onChange, onSave };
 }

@@ -80,7 +80,9 @@ export const notifications = {
   },
   quiet: {
     title: 'Quiet hours',
-    hint: 'Email and push wait until they end. Cancellations, time changes, offers and shift reminders never wait.',
+    hint: 'Email and push wait until they end.',
+    exceptions:
+      'Cancellations, time changes, offers and shift reminders never wait.',
     from: 'From',
     to: 'Until',
     wake: 'Wake me for urgent shifts',
@@ -98,7 +100,7 @@ export const notifications = {
   },
   lead: {
     title: 'Shift reminders',
-    standard: 'We remind you 24 hours and 2 hours before each shift.',
+    standard: 'They come 24 and 2 hours before each shift.',
     label: 'Add one of your own',
     none: 'None',
     other: 'Other',

@@ -82,7 +82,9 @@ export const notifications: typeof en = {
   },
   quiet: {
     title: 'Horas de silencio',
-    hint: 'El correo y el push esperan a que terminen. Las cancelaciones, los cambios de hora, las ofertas y los recordatorios de turnos nunca esperan.',
+    hint: 'El correo y el push esperan a que terminen.',
+    exceptions:
+      'Las cancelaciones, los cambios de hora, las ofertas y los recordatorios de turnos nunca esperan.',
     from: 'Desde',
     to: 'Hasta',
     wake: 'Avisarme de turnos urgentes',

@@ -94,9 +94,11 @@ test('offline, a switch says so and goes back', async () => {
   fireEvent.press(await screen.findByRole('switch', emailSwitch));
 
   await screen.findByText("You're offline");
-  expect(
-    screen.queryByRole('switch', { ...emailSwitch, checked: true }),
-  ).not.toBeNull();
+  await waitFor(() =>
+    expect(
+      screen.queryByRole('switch', { ...emailSwitch, checked: true }),
+    ).not.toBeNull(),
+  );
 });
 
 test('a server error offers a retry, which sends the same change', async () => {

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { makeStyles, radius, space, useIsWide } from '@/theme';
+import { makeStyles, radius, useIsWide } from '@/theme';
 
 const points = [
   { name: 'matching', icon: 'target' },
@@ -57,7 +57,10 @@ const useStyles = makeStyles(({ colors }) => ({
   headline: { maxWidth: 300 },
   poster: { maxWidth: 450, fontSize: 48, lineHeight: 54 },
   bullet: {
-    padding: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 36,
+    height: 36,
     borderRadius: radius.round,
     backgroundColor: colors.barChosen,
   },

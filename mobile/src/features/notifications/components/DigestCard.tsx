@@ -28,7 +28,9 @@ export function DigestCard({
         value={digestAt !== null}
         onChange={(isOn) => onChange({ digestAt: isOn ? evening : null })}
       />
-      {digestAt !== null && <TimeForm digestAt={digestAt} onSubmit={onSave} />}
+      {digestAt !== null && (
+        <TimeForm key={digestAt} digestAt={digestAt} onSubmit={onSave} />
+      )}
     </Card>
   );
 }

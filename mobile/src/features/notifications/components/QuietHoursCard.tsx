@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/TimeField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
@@ -40,6 +41,7 @@ export function QuietHoursCard({
       />
       {quietHours && (
         <HoursForm
+          key={quietHours.from + quietHours.to}
           hours={quietHours}
           onSubmit={(hours) => onSave({ quietHours: hours })}
         />
@@ -52,6 +54,9 @@ export function QuietHoursCard({
           onChange={(wakes) => onChange({ wakeForUrgent: wakes })}
         />
       )}
+      <Text variant="caption" color="quiet">
+        {t('notifications.quiet.exceptions')}
+      </Text>
     </Card>
   );
 }
