@@ -1,4 +1,9 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Page,
+} from '@playwright/test';
 import type { Person } from '../../server/test/person';
 import type { World } from '../../server/test/world';
 
@@ -35,6 +40,15 @@ function watchForFaults(page: Page, faults: string[]) {
   });
 }
 
+/** Points the dev app at this test's server, and keeps edits from reloading it in mid test. */
+async function pinLiveBundle(context: BrowserContext, world: World) {
+  await context.addInitScript(
+    (devServerUrl) => Object.assign(globalThis, { devServerUrl }),
+    world.url,
+  );
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+}
+
 /** Opens the app on a device of its own: a phone in Denver, unless `options` say otherwise. */
 export type OpenApp = (
   person: Person | null,
@@ -62,11 +76,7 @@ export function createDevices(browser: Browser, world: World) {
       },
       ...options,
     });
-    if (devAppUrl)
-      await context.addInitScript(
-        (devServerUrl) => Object.assign(globalThis, { devServerUrl }),
-        world.url,
-      );
+    if (devAppUrl) await pinLiveBundle(context, world);
     const page = await context.newPage();
     pages.push(page);
     watchForFaults(page, faults);
