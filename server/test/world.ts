@@ -1,5 +1,6 @@
 import { authRoutes } from '@mendshift/contract/auth';
 import type { Language, Role } from '@mendshift/contract/core';
+import pg from 'pg';
 import { startSession } from '#features/auth/sessions';
 import { findOrAddUser, loadUser } from '#features/auth/users';
 import { after, type Span } from '#platform/clock';
@@ -99,6 +100,16 @@ export class World {
   async restart(settings?: Partial<Settings>) {
     await this.server.stop();
     this.server = await this.startServer(settings);
+  }
+
+  /** As when PostgreSQL restarts. */
+  async dropDatabaseConnections() {
+    const client = new pg.Client(this.databaseUrl);
+    await client.connect();
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
+    );
+    await client.end();
   }
 
   /** Does all that is due: expiries, reminders, email and push. */

@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import { problemsOf } from '@mendshift/contract/core';
 import Fastify, {
   type FastifyBaseLogger,
@@ -37,6 +38,18 @@ function refuse(
     .send(refusal.toBody(languageOf(request)));
 }
 
+const drainMs = 20_000;
+
+/** A connection that was busy when closing began would otherwise be kept alive, and hold up the stop. */
+function closeWhenDrained(server: Server): void {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50).unref();
+  const giveUp = setTimeout(
+    () => server.closeAllConnections(),
+    drainMs,
+  ).unref();
+  server.once('close', () => [sweep, giveUp].forEach(clearTimeout));
+}
+
 /** Fastify, set up to parse with the contract's shapes and to answer every failure with a refusal. */
 export function createHttp({ log, settings }: Services): FastifyInstance {
   const app = Fastify({
@@ -61,5 +74,9 @@ export function createHttp({ log, settings }: Services): FastifyInstance {
         JSON.stringify(schema.parse(reply)),
   );
   app.setErrorHandler(refuse);
+  app.addHook('preClose', (done) => {
+    closeWhenDrained(app.server);
+    done();
+  });
   return app;
 }
