@@ -22,8 +22,7 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** What the wall clock in a zone shows at an instant. */
-export function localMoment(instant: Date, timeZone: string): LocalMoment {
+function readWallClock(instant: Date, timeZone: string): LocalMoment {
   const parts = formatterFor(timeZone).formatToParts(instant);
   const { year, month, day, hour, minute, timeZoneName } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
@@ -35,6 +34,25 @@ export function localMoment(instant: Date, timeZone: string): LocalMoment {
     timeZone,
     zoneLabel: timeZoneName ?? timeZone,
   };
+}
+
+// Postings start at few distinct instants, so most of a list's conversions have been made before.
+const moments = new Map<string, Readonly<LocalMoment>>();
+const mostMomentsKept = 20_000;
+
+/** What the wall clock in a zone shows at an instant. */
+export function localMoment(
+  instant: Date,
+  timeZone: string,
+): Readonly<LocalMoment> {
+  const key = `${instant.getTime()} ${timeZone}`;
+  let moment = moments.get(key);
+  if (!moment) {
+    if (moments.size === mostMomentsKept) moments.clear();
+    moment = readWallClock(instant, timeZone);
+    moments.set(key, moment);
+  }
+  return moment;
 }
 
 /** When a zone's wall clock shows a date and time: never in the hour that the clocks skip, and twice in the hour that they repeat. */

@@ -5,9 +5,9 @@ import { licenseCovers } from '#features/clinicians/license-covers';
 import { shiftEvents } from '#features/notifications/catalogue/shifts';
 import { prepared, type Db } from '#platform/db/connect';
 import type { Shifts } from '#platform/db/schema';
+import { inBox, milesPerLatitude, milesPerLongitude } from './bounding-box';
 import {
   busyTime,
-  inBox,
   insideWindows,
   isFree,
   miles,
@@ -15,17 +15,30 @@ import {
   type Sql,
 } from './rules';
 
-/** Verified clinicians of posting `s`'s disciplines who take its type and travel as far as facility `f`. */
+const furthest = sql.lit(preferenceLimits.maxMiles);
+
+const facilityRow = sql`lateral (
+  select lat, lng, state, ${milesPerLongitude(sql`lat`, furthest)} as miles_per_lng
+  from facilities where id = s.facility_id offset 0
+) as f`;
+
+/**
+ * Verified, licensed clinicians of posting `s`'s disciplines who take its type and travel as far as facility `f`.
+ * The index answers all but the license, cheapest test first: a square around her home comes before the circle.
+ */
 function nearby(condition: Sql): Sql {
   return sql`
     select * from (
       select me.clinician_id as id, me.week_minutes, me.time_off
       from preferences me
-      where me.verified and me.discipline = any(s.disciplines::discipline[])
-        and ${inBox('me', 'f', sql.lit(preferenceLimits.maxMiles))}
-        and ${condition} and s.type = any(me.shift_types) and ${withinLimit(miles)}
+      where me.verified and me.discipline = any(s.disciplines::discipline[]) and ${inBox('me', 'f', furthest)}
+        and case
+          when greatest(abs(me.lat - f.lat) * ${milesPerLatitude}, abs(me.lng - f.lng) * f.miles_per_lng) <= me.max_miles
+          then ${condition} and s.type = any(me.shift_types) and ${withinLimit(miles)}
+        end
+      offset 0
     ) as me
-    where ${licenseCovers(sql`me.id`, sql`f.state`, sql`s.last_date`)}`;
+    where ${licenseCovers(sql`me.id`, sql`f.state`, sql`s.last_date`)} offset 0`;
 }
 
 /** Urgency waives her weekly windows and nothing else. */
@@ -55,7 +68,7 @@ export function selectMatches(
         week_minutes, work_dates, work_spans
       from shifts where id = ${shiftId} offset 0
     ) as s,
-    lateral (select lat, lng, state from facilities where id = s.facility_id offset 0) as f,
+    ${facilityRow},
     lateral (
       select me.id from (select *, ${busyTime(sql`me.id`, sql`s.starts_at`)} as busy from (${nearby(suitsHerWeek)}) as me) as me
       where ${condition} and ${isFree} offset 0
@@ -96,8 +109,8 @@ export async function countRecipients(
     in_range as materialized (
       select me.*, ${busyTime(sql`me.id`, sql`(select ${now}::timestamptz)`)} as busy
       from draft s,
-        lateral (select lat, lng, state from facilities where id = s.facility_id offset 0) as f,
-        lateral (${nearby(sql`true`)} offset 0) as me
+        ${facilityRow},
+        lateral (${nearby(sql`true`)}) as me
     )
     select (select count(*) from in_range) as in_range,
       (select count(*) from in_range me where ${suitsHerWeek} and ${isFree} and ${isNews(draft.id)}) as alerted

@@ -69,12 +69,3 @@ export function score(fitValue: Sql): Sql {
     + ${weight('rating')} * coalesce(f.rating_avg, ${sql.lit(unratedStars)}) / 5
   )) / 1e9`;
 }
-
-/** A box that an index can search, just larger than the circle of `radius` miles around `center`. */
-export function inBox(row: string, center: string, radius: Sql): Sql {
-  const degrees = sql`${radius} / 69::float8`;
-  const wider = sql`${degrees} / cosd(least(89, abs(${sql.raw(center)}.lat) + ${degrees}))`;
-  const near = (column: string, margin: Sql): Sql =>
-    sql`${sql.raw(`${row}.${column} between ${center}.${column}`)} - ${margin} and ${sql.raw(`${center}.${column}`)} + ${margin}`;
-  return sql`${near('lat', degrees)} and ${near('lng', wider)}`;
-}

@@ -8,7 +8,8 @@ import type { ShiftType, Specialty } from '@mendshift/contract/core';
 import { sql } from 'kysely';
 import { toDateRanges, toWeekMinutes } from '#features/preferences/ranges';
 import type { Seeker } from '#features/preferences/seeker';
-import { busyTime, inBox, miles, type Sql } from './rules';
+import { inBox } from './bounding-box';
+import { busyTime, miles, type Sql } from './rules';
 
 export interface Filters {
   facilityIds?: string[];

@@ -40,35 +40,44 @@ export interface ShiftRow extends Omit<Shift, Derived> {
 const inDollars = (cents: number | null): number | null =>
   cents === null ? null : toDollars(cents);
 
-export function toShift({
-  firstDate,
-  lastDate,
-  startsAt,
-  endsAt,
-  rateCents,
-  salaryMinCents,
-  salaryMaxCents,
-  updatedAt,
-  ...row
-}: ShiftRow): Shift {
+/** Every field is named, because spreading a row this wide took a quarter of the server's time for a page of the feed. */
+export function toShift(row: ShiftRow): Shift {
   const { at, timeZone, zoneLabel } = localMoment(
-    startsAt,
+    row.startsAt,
     row.facility.timeZone,
   );
   return {
-    ...row,
+    id: row.id,
+    facilityId: row.facilityId,
+    facility: row.facility,
+    type: row.type,
+    disciplines: row.disciplines,
+    specialty: row.specialty,
     start: at,
-    end: endsAt.toISOString(),
-    date: firstDate,
-    endDate: lastDate,
+    end: row.endsAt.toISOString(),
+    date: row.firstDate,
+    endDate: row.lastDate,
+    weekdays: row.weekdays,
+    startTime: row.startTime,
+    endTime: row.endTime,
     timeZone,
     zoneLabel,
-    hourlyRate: inDollars(rateCents),
-    salaryMin: inDollars(salaryMinCents),
-    salaryMax: inDollars(salaryMaxCents),
+    dayCount: row.dayCount,
+    breakMinutes: row.breakMinutes,
+    paidMinutes: row.paidMinutes,
+    hourlyRate: inDollars(row.rateCents),
+    salaryMin: inDollars(row.salaryMinCents),
+    salaryMax: inDollars(row.salaryMaxCents),
     estimatedTotal: inDollars(
-      rateCents && payCents(rateCents, row.paidMinutes),
+      row.rateCents && payCents(row.rateCents, row.paidMinutes),
     ),
-    updatedAt: updatedAt.toISOString(),
+    headcount: row.headcount,
+    filled: row.filled,
+    urgent: row.urgent,
+    description: row.description,
+    requirements: row.requirements,
+    status: row.status,
+    revision: row.revision,
+    updatedAt: row.updatedAt.toISOString(),
   };
 }

@@ -1,3 +1,4 @@
+import type { LocalMoment } from '@mendshift/contract/core';
 import { fewestShown, toCrowd } from '@mendshift/contract/matching';
 import {
   minuteOfDay,
@@ -10,11 +11,11 @@ import type {
   ReachBody,
 } from '@mendshift/contract/shifts';
 import { countRecipients, type Timing } from '#features/matching/audience';
-import { after } from '#platform/clock';
+import { after, before } from '#platform/clock';
 import { notFound } from '#platform/http/refusal';
 import type { Services } from '#platform/services';
 import { localMoment } from '#platform/zones';
-import { hoursColumns } from './columns';
+import { hoursColumns, type HoursColumns } from './columns';
 import { isListed } from './is-listed';
 import { loadShift } from './load-shifts';
 import { planDays, type WorkingDay } from './plan-days';
@@ -33,29 +34,43 @@ function possibleMoves(startTime: string): number[] {
     .sort((a, b) => Math.abs(a) - Math.abs(b));
 }
 
-/** The same days at other starts, except those that have passed or that cross a change of the clocks. */
+function moveDay(day: WorkingDay, minutes: number): WorkingDay {
+  return {
+    date: day.date,
+    startsAt: after(day.startsAt, { minutes }),
+    endsAt: after(day.endsAt, { minutes }),
+  };
+}
+
+/** The same days at other starts, except those that have passed or that a change of the clocks would distort. */
 function otherStarts(
   hours: PostingHours,
   days: WorkingDay[],
   timeZone: string,
   now: Date,
-) {
+): HoursColumns[] {
+  const shown = (instant: Date): LocalMoment => localMoment(instant, timeZone);
+  const reach = { minutes: furthestMoveInMinutes };
+  const nearChange = days.filter(
+    ({ startsAt, endsAt }) =>
+      shown(before(startsAt, reach)).zoneLabel !==
+      shown(after(endsAt, reach)).zoneLabel,
+  );
   return possibleMoves(hours.startTime).flatMap((minutes) => {
-    const moved = {
-      ...hours,
-      startTime: timeAfter(hours.startTime, minutes),
-      endTime: timeAfter(hours.endTime, minutes),
-    };
-    const movedDays = days.map((day) => ({
-      ...day,
-      startsAt: after(day.startsAt, { minutes }),
-      endsAt: after(day.endsAt, { minutes }),
-    }));
-    const isSound = ({ startsAt, endsAt }: WorkingDay): boolean =>
-      startsAt > now &&
-      localMoment(startsAt, timeZone).time === moved.startTime &&
-      localMoment(endsAt, timeZone).time === moved.endTime;
-    return movedDays.every(isSound) ? [hoursColumns(moved, movedDays)] : [];
+    const startTime = timeAfter(hours.startTime, minutes);
+    const endTime = timeAfter(hours.endTime, minutes);
+    const moved = hoursColumns(
+      { ...hours, startTime, endTime },
+      days.map((day) => moveDay(day, minutes)),
+    );
+    const keepsItsHours = nearChange
+      .map((day) => moveDay(day, minutes))
+      .every(
+        (day) =>
+          shown(day.startsAt).time === startTime &&
+          shown(day.endsAt).time === endTime,
+      );
+    return moved.startsAt > now && keepsItsHours ? [moved] : [];
   });
 }
 
