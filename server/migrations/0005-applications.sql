@@ -16,15 +16,20 @@ create table applications (
   note text,
   status application_status not null,
   closed_reason closed_reason,
+  -- What was said by whoever cancelled it.
+  closing_note text,
   offered_at timestamptz,
   offer_expires_at timestamptz,
   -- The posting's revision when the offer was made.
   offered_revision integer,
+  -- The SEQUENCE of the latest calendar invitation.
+  calendar_sequence integer not null default 0,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   unique (shift_id, clinician_id)
 );
-create index on applications (clinician_id, updated_at);
+create index on applications (clinician_id, (closed_reason is null), updated_at, id);
+create index on applications (shift_id) where status in ('applied', 'shortlisted', 'offered');
 create index on applications (facility_id, status, created_at);
 create index on applications (offer_expires_at) where status = 'offered';
 
@@ -64,5 +69,14 @@ create table bookings (
 );
 create index on bookings (application_id, date);
 create index on bookings (shift_id, date);
-create index on bookings (clinician_id, starts_at);
+create index on bookings (clinician_id, ends_at, id);
 create index on bookings (starts_at) where status = 'booked';
+
+-- A posting made to cover a gap in a contract: one dropped day, or with no booking, all its remaining days.
+create table reposts (
+  shift_id uuid primary key references shifts on delete cascade,
+  contract_id uuid not null references shifts on delete cascade,
+  booking_id uuid references bookings on delete cascade
+);
+create index on reposts (contract_id);
+create index on reposts (booking_id);
