@@ -18,7 +18,6 @@ import { phone } from '../phone';
 import { address, savedAddress, usState } from '../places';
 
 export const maxLicenses = 20;
-export const maxYearsExp = 70;
 
 const license = z.object({
   id,
@@ -75,7 +74,7 @@ const profileBody = z.object({
   phone,
   discipline: z.enum(disciplines),
   specialties: someOf(specialties),
-  yearsExp: wholeNumber(0, maxYearsExp),
+  yearsExp: wholeNumber(0, 70),
   address: address.nullish(),
   /** Needed at first. Left out later, her licenses stay as they are. */
   licenses: z

@@ -13,6 +13,7 @@ import { LicenseRow } from '@/features/clinicians/components/LicenseRow';
 import { ProfileCard } from '@/features/clinicians/components/ProfileCard';
 import { FileList } from '@/features/files/components/FileList';
 import { AccountLinks } from '@/features/verification/AccountLinks';
+import { SettingsButton } from '@/features/verification/SettingsButton';
 import { VerificationBanner } from '@/features/verification/VerificationBanner';
 import { useGo } from '@/hooks/useGo';
 
@@ -28,7 +29,10 @@ export function ProfileScreen(): ReactNode {
       width="form"
       onRefresh={query.refetch}
       actions={
-        <IconButton icon="edit-2" label={t('profile.edit')} onPress={edit} />
+        <>
+          <IconButton icon="edit-2" label={t('profile.edit')} onPress={edit} />
+          <SettingsButton />
+        </>
       }
     >
       <VerificationBanner />

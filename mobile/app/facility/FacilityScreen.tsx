@@ -9,6 +9,7 @@ import { useGetOwnFacilityQuery } from '@/features/facilities/api';
 import { FacilityDetails } from '@/features/facilities/components/FacilityDetails';
 import { FacilityReviews } from '@/features/reviews/components/FacilityReviews';
 import { AccountLinks } from '@/features/verification/AccountLinks';
+import { SettingsButton } from '@/features/verification/SettingsButton';
 import { VerificationBanner } from '@/features/verification/VerificationBanner';
 import { useGo } from '@/hooks/useGo';
 
@@ -28,11 +29,14 @@ export function FacilityScreen(): ReactNode {
       width="form"
       onRefresh={query.refetch}
       actions={
-        <IconButton
-          icon="edit-2"
-          label={t('facility.edit')}
-          onPress={() => go.to('FacilitySetup')}
-        />
+        <>
+          <IconButton
+            icon="edit-2"
+            label={t('facility.edit')}
+            onPress={() => go.to('FacilitySetup')}
+          />
+          <SettingsButton />
+        </>
       }
     >
       <VerificationBanner />

@@ -1,6 +1,7 @@
 import { authRoutes } from '@mendshift/contract/auth';
 import {
   profileRoutes,
+  type License,
   type LicenseInput,
   type ProfileInput,
 } from '@mendshift/contract/clinicians';
@@ -61,6 +62,17 @@ export async function aLicense(
     ...overrides,
     fileIds: overrides.fileIds ?? [(await uploadFile(clinician)).id],
   };
+}
+
+/** The one that she holds in a state, or the latest of them. */
+export async function licenseIn(
+  clinician: Person,
+  state: string,
+): Promise<License> {
+  const { licenses } = await clinician.call(profileRoutes.getProfile);
+  const license = licenses.find((held) => held.state === state);
+  if (!license) throw new Error(`No ${state} license`);
+  return license;
 }
 
 /** Has a verifier open someone's account and decide on it. */

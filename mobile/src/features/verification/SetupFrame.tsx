@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryState, type Query } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useGo } from '@/hooks/useGo';
+import { SettingsButton } from './SettingsButton';
 
 interface SetupFrameProps<Saved> {
   title: string;
@@ -18,7 +17,6 @@ export function SetupFrame<Saved>({
   query,
   children,
 }: SetupFrameProps<Saved>): ReactNode {
-  const { t } = useTranslation();
   const go = useGo();
   return (
     <Screen
@@ -26,15 +24,7 @@ export function SetupFrame<Saved>({
       width="form"
       scroll={false}
       onBack={query && go.back}
-      actions={
-        !query && (
-          <IconButton
-            icon="settings"
-            label={t('common.screens.Settings')}
-            onPress={() => go.to('Settings')}
-          />
-        )
-      }
+      actions={!query && <SettingsButton />}
     >
       {query ? <QueryState query={query}>{children}</QueryState> : children()}
     </Screen>

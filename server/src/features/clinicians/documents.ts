@@ -1,6 +1,7 @@
 import type { License, LicenseBody } from '@mendshift/contract/clinicians';
 import { sql } from 'kysely';
 import { deleteLooseFiles } from '#features/files/delete-files';
+import { verificationEvents } from '#features/notifications/catalogue/verification';
 import { retract } from '#features/notifications/retract';
 import type { Tx } from '#platform/db/transact';
 import { conflict, invalid } from '#platform/http/refusal';
@@ -54,7 +55,7 @@ export function settleReminders(
 ): Promise<void> {
   return retract(tx, {
     refIds: licenses.map(({ id }) => id),
-    events: ['reminder'],
+    events: ['reminder', verificationEvents.licenseExpired],
     because: 'settled',
   });
 }

@@ -1,14 +1,9 @@
-import {
-  maxYearsExp,
-  type ProfileBody,
-  type ProfileInput,
-} from '@mendshift/contract/clinicians';
+import type { ProfileBody, ProfileInput } from '@mendshift/contract/clinicians';
 import { disciplines, specialties } from '@mendshift/contract/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
-import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { AddressFields } from '@/features/places/components/AddressFields';
@@ -66,11 +61,11 @@ export function DetailsFields({
             label: t(`specialties.${value}`),
           }))}
         />
-        <Stepper
+        <TextField
           {...form.field('yearsExp')}
           label={t('profile.setup.years')}
-          min={0}
-          max={maxYearsExp}
+          icon="award"
+          inputMode="numeric"
         />
       </Card>
       <Card title={t('profile.setup.home')} gap="md">

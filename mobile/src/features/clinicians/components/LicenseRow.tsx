@@ -29,7 +29,7 @@ export function LicenseRow({ license }: { license: License }): ReactNode {
         </Text>
         <Text color="quiet">
           {t(
-            `profile.licenses.${license.status === 'expired' ? 'expiredOn' : 'goodThrough'}`,
+            `profile.licenses.${license.status === 'expired' ? 'expiredOn' : 'expiresOn'}`,
             { date },
           )}
         </Text>

@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
+import { ContactLines } from '@/features/verification/components/ContactLines';
 import { Identity } from '@/features/verification/components/Identity';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -42,7 +42,7 @@ export function ProfileCard({
           />
         ))}
       </Row>
-      <Stack gap="sm">
+      <ContactLines>
         <InfoRow icon="award">
           {t('profile.experience', { count: profile.yearsExp })}
         </InfoRow>
@@ -52,7 +52,7 @@ export function ProfileCard({
           <InfoRow icon="home">{addressLine(profile.address)}</InfoRow>
         )}
         {children}
-      </Stack>
+      </ContactLines>
     </Card>
   );
 }

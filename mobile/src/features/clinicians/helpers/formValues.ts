@@ -48,7 +48,7 @@ export function profileValues(
       name: '',
       phone: '',
       specialties: [],
-      yearsExp: 0,
+      yearsExp: '',
       address: blankAddress,
       licenses: [blankLicense],
       certificationIds: [],

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { Stack } from '@/components/ui/Stack';
 import { PlaceMap } from '@/features/places/components/PlaceMap';
+import { ContactLines } from '@/features/verification/components/ContactLines';
 import { Identity } from '@/features/verification/components/Identity';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -33,13 +33,13 @@ export function FacilityDetails({
         status={facility.verification}
       />
       <Divider />
-      <Stack gap="sm">
+      <ContactLines>
         <InfoRow icon="mail">{email}</InfoRow>
         <InfoRow icon="phone">{format.phone(facility.phone)}</InfoRow>
         <InfoRow icon="map-pin">{addressLine(facility.address)}</InfoRow>
         {zone && <InfoRow icon="globe">{t(`places.zones.${zone}`)}</InfoRow>}
         {children}
-      </Stack>
+      </ContactLines>
       <PlaceMap point={facility} title={facility.name} />
     </Card>
   );
