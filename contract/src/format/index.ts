@@ -54,8 +54,10 @@ export interface Format {
   exactMoney: (dollars: number) => string;
   /** $85K */
   shortMoney: (dollars: number) => string;
-  /** 4.2, or 14 from ten miles on */
+  /** 4.2, 14 from ten miles on, and <1 within a ZIP code */
   miles: (miles: number) => string;
+  /** (312) 555-0142, from E.164 */
+  phone: (phone: string) => string;
 }
 
 const patterns = {
@@ -141,7 +143,8 @@ export function createFormat(language: Language, viewerZone?: string): Format {
       dollars < 1000
         ? format.money(dollars)
         : `${withoutCents.format(dollars / 1000)}K`,
-    miles: (miles) => miles.toFixed(miles < 9.95 ? 1 : 0),
+    miles: (miles) => (miles < 1 ? '<1' : miles.toFixed(miles < 9.95 ? 1 : 0)),
+    phone: (phone) => phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3'),
   };
   return format;
 }

@@ -1,1 +1,9 @@
-export const reminderEvents = {};
+import { clinicianDeadlines } from './reminders/clinician-deadlines';
+import { facilityDeadlines } from './reminders/facility-deadlines';
+import { shiftReminder } from './reminders/shift-reminder';
+
+export const reminderEvents = {
+  shiftReminder,
+  ...clinicianDeadlines,
+  ...facilityDeadlines,
+};
