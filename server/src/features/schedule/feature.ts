@@ -1,3 +1,4 @@
 import type { Feature } from '#platform/feature';
+import { routes } from './routes';
 
-export const schedule: Feature = {};
+export const schedule: Feature = { routes };

@@ -1,0 +1,2 @@
+export * from './applicants';
+export * from './entries';
