@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { TabItem } from '@/components/shell/TabButton';
 import { tabIcons, tabsByRole, type TabName } from '@/constants/tabs';
+import { useSummarizeMyShiftsQuery } from '@/features/applications/api';
 import { useUser } from '@/features/auth/useUser';
 import { useCountUnreadAlertsQuery } from '@/features/notifications/api';
 import { useSummarizeScheduleQuery } from '@/features/schedule/api';
@@ -9,6 +10,9 @@ import { useCountQueueQuery } from '@/features/verification/api';
 function useBadges(): Partial<Record<TabName, number>> {
   const { role } = useUser();
   const alerts = useCountUnreadAlertsQuery();
+  const myShifts = useSummarizeMyShiftsQuery(undefined, {
+    skip: role !== 'clinician',
+  });
   const schedule = useSummarizeScheduleQuery(undefined, {
     skip: role !== 'facility',
   });
@@ -19,6 +23,7 @@ function useBadges(): Partial<Record<TabName, number>> {
   return {
     Queue: queue && queue.clinician + queue.facility,
     Alerts: alerts.data?.count,
+    MyShifts: myShifts.data?.offers.length,
     Applicants: schedule.data?.applicants.applied,
   };
 }

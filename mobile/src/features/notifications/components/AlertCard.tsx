@@ -99,7 +99,7 @@ export function AlertCard({
               </Text>
             </Row>
             <Stack gap="xs" align="flex-start" style={styles.details}>
-              <Text color="quiet">{alert.body}</Text>
+              <Text color="quiet">{breakAfterName(alert.body)}</Text>
               {alert.changes.map((change) => (
                 <Change key={change.label} {...change} />
               ))}
@@ -124,6 +124,11 @@ export function AlertCard({
       </View>
     </View>
   );
+}
+
+/** "Name · day · hours" is too long for a phone, and would wrap in the middle of the hours. */
+function breakAfterName(body: string): string {
+  return body.replace(/ · (?=.* · )/, '\n');
 }
 
 function Change({ before, after }: Notification['changes'][number]): ReactNode {
