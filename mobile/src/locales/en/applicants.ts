@@ -1,1 +1,124 @@
-export const applicants = {};
+export const applicants = {
+  title: 'Applicants',
+  profileTitle: 'Applicant',
+  choose: 'Choose an applicant to see their profile.',
+  chooseTimesheet: 'Choose a timesheet to see it in full.',
+  segments: {
+    label: 'What to review',
+    all: 'All',
+    applied: 'New',
+    shortlisted: 'Shortlisted',
+    offered: 'Offered',
+    timesheets: 'Timesheets',
+  },
+  filter: 'Applicants to show',
+  empty: {
+    all: {
+      title: 'No applicants waiting',
+      message:
+        'Clinicians who apply to your postings show here, soonest shift first.',
+    },
+    applied: {
+      title: 'No new applicants',
+      message: "You'll hear as soon as someone applies.",
+    },
+    shortlisted: {
+      title: 'Nobody is shortlisted',
+      message: 'Shortlist an applicant to keep them in view while you decide.',
+    },
+    offered: {
+      title: 'No offers are out',
+      message: "Offers that you've made wait here until they are answered.",
+    },
+  },
+  years_zero: 'First year',
+  years_one: '{{count}} year',
+  years_other: '{{count}} years',
+  licensed: '{{state}} license verified',
+  unlicensed:
+    "No verified {{state}} license covers this posting, so they can't accept yet",
+  note: '“{{note}}”',
+  offerExpires: 'Offer expires in {{duration}}',
+  changeUnseen: "Hasn't seen the latest change",
+  call: 'Call {{name}} at {{phone}}',
+  noDialer: "This device can't make calls.",
+  nextDay: 'Next day: {{day}}',
+  status: {
+    applied: 'Applied',
+    shortlisted: 'Shortlisted',
+    offered: 'Offered',
+    accepted: 'Accepted',
+    declined: 'Declined',
+    rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
+    cancelled: 'Cancelled',
+  },
+  closed: {
+    withdrew: 'They withdrew',
+    declined: 'They declined the offer',
+    not_selected: 'Not selected',
+    position_filled: 'Position filled',
+    offer_expired: 'Offer expired',
+    shift_started: 'The shift started',
+    shift_cancelled: 'Posting cancelled',
+    called_out: "They can't make it",
+    released: 'You released them',
+    license_expired: 'Their license expired',
+    account_revoked: 'No longer verified',
+    account_deleted: 'Account deleted',
+  },
+  attendance: {
+    unconfirmed: 'Not confirmed',
+    confirmed: 'Confirmed',
+    late: '{{minutes}} min late',
+    completed: 'Completed',
+    no_show: 'No-show',
+    called_out: 'Called out',
+    cancelled: 'Cancelled',
+  },
+  profile: {
+    specialties: 'Specialties',
+    licenses: 'Verified licenses',
+    license: 'No. {{number}} · expires {{date}}',
+    days: 'Booked days',
+    allDays: 'Show all {{count}} days',
+    history: 'History',
+  },
+  shortlist: { action: 'Shortlist', done: '{{name}} is shortlisted' },
+  offer: {
+    action: 'Offer',
+    title: 'Make an offer to {{name}}?',
+    message:
+      'They are booked as soon as they accept. The offer lasts 24 hours, or until the shift starts. If you make more offers than there are places, the first to accept is booked.',
+    confirm: 'Send offer',
+    done: 'Offer sent to {{name}}',
+  },
+  reject: {
+    action: 'Reject',
+    title: 'Reject {{name}}?',
+    message: "They are told that they weren't selected. This can't be undone.",
+    offered:
+      "Your offer is taken back, and they are told. This can't be undone.",
+    done: '{{name}} was told',
+  },
+  release: {
+    action: 'Release',
+    title: 'Release {{name}}?',
+    message:
+      "Their days that haven't started are cancelled, and they are told at once. This can't be undone.",
+    reason: 'Reason they will see',
+    done: '{{name}} is released',
+  },
+  mark_no_show: {
+    action: 'Mark no-show',
+    title: 'Mark {{name}} as a no-show?',
+    message:
+      "They are told, and can't submit hours for {{day}}. You can undo this.",
+    done: 'Marked as a no-show',
+  },
+  undo_no_show: { action: 'Undo no-show', done: 'No-show removed' },
+  repost: {
+    action: 'Post this day',
+    done: '{{day}} is posted as an urgent shift',
+  },
+};

@@ -1,0 +1,69 @@
+import type { Applicant } from '@mendshift/contract/schedule';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { showError } from '@/services/feedback';
+import type { ApplicantActions } from '../useApplicantActions';
+
+const buttons = [
+  { decision: 'release', variant: 'danger' },
+  { decision: 'reject', variant: 'secondary' },
+  { decision: 'shortlist', variant: 'secondary' },
+  { decision: 'offer', variant: 'primary' },
+] as const;
+
+export function hasDecisionRow({ can, clinician }: Applicant): boolean {
+  return clinician.phone !== null || Object.values(can).includes(true);
+}
+
+interface DecisionRowProps {
+  applicant: Applicant;
+  actions: ApplicantActions;
+  size: 'small' | 'regular';
+}
+
+export function DecisionRow({
+  applicant: { can, clinician },
+  actions,
+  size,
+}: DecisionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const phone = clinician.phone && format.phone(clinician.phone);
+
+  return (
+    <Row wrap>
+      {phone && (
+        <Button
+          variant="secondary"
+          size={size}
+          icon="phone"
+          label={phone}
+          aria-label={t('applicants.call', { name: clinician.name, phone })}
+          onPress={() =>
+            void Linking.openURL(`tel:${clinician.phone}`).catch(() =>
+              showError(t('applicants.noDialer')),
+            )
+          }
+          grow
+        />
+      )}
+      {buttons
+        .filter(({ decision }) => can[decision])
+        .map(({ decision, variant }) => (
+          <Button
+            key={decision}
+            variant={variant}
+            size={size}
+            label={t(`applicants.${decision}.action`)}
+            loading={actions.pending === decision}
+            onPress={() => void actions.decide[decision]()}
+            grow
+          />
+        ))}
+    </Row>
+  );
+}

@@ -1,0 +1,11 @@
+import type {
+  Applicant,
+  Attendance,
+  RosterDay,
+} from '@mendshift/contract/schedule';
+
+const stillToWork: Attendance[] = ['unconfirmed', 'confirmed', 'late'];
+
+export function nextDayOf({ days }: Applicant): RosterDay | undefined {
+  return days.find((day) => stillToWork.includes(day.attendance));
+}
