@@ -5,10 +5,12 @@ return 2 * 3958.8 * asin(sqrt(float8smaller(1,
   sin(radians(lat2 - lat1) / 2) ^ 2 + cos(radians(lat1)) * cos(radians(lat2)) * sin(radians(lng2 - lng1) / 2) ^ 2
 )));
 
--- "St. María's" and "st marias" share a key.
+-- "St. María's" and "saint marias" share a key.
 create function search_key(words text) returns text
 language sql immutable parallel safe
-return regexp_replace(lower(translate(words, 'ÁÉÍÓÚÜÑáéíóúüñ', 'aeiouunaeiouun')), '[[:punct:][:space:]‘’]', '', 'g');
+return regexp_replace(
+  replace(lower(translate(words, 'ÁÉÍÓÚÜÑáéíóúüñ', 'aeiouunaeiouun')), 'saint', 'st'), '[[:punct:][:space:]‘’]', '', 'g'
+);
 
 -- All that matching knows of a clinician, in one row.
 create table preferences (
@@ -17,17 +19,18 @@ create table preferences (
   -- The windows as minutes of the week, from Sunday 00:00.
   week_minutes int4multirange not null default '{}',
   time_off datemultirange not null default '{}',
+  time_off_span daterange not null generated always as (range_merge(time_off)) stored,
   max_miles smallint not null default 50 check (max_miles between 1 and 150),
-  shift_types text[] not null default '{per_diem,short_term,full_time}' check (cardinality(shift_types) > 0),
+  shift_types shift_type[] not null default '{per_diem,short_term,full_time}' check (cardinality(shift_types) > 0),
   -- Copied from her profile by the trigger below, so that one index can say whom to alert.
   discipline discipline,
   verified boolean not null default false,
   lat double precision,
   lng double precision
 );
-comment on column preferences.shift_types is '@type ShiftType[] from core';
+-- An index row holds 2,704 bytes, and the most scattered week allowed nearly fills one.
 create index preferences_to_alert on preferences (discipline, lng, lat)
-  include (clinician_id, max_miles, week_minutes, shift_types, time_off) where verified;
+  include (clinician_id, max_miles, week_minutes, shift_types, time_off_span) where verified;
 
 create function copy_profile_to_preferences() returns trigger language plpgsql as $$
 begin

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ApplicationStatus } from '../applications';
+import { applicationStatuses } from '../applications/statuses';
 import { id, refusalCode } from '../core';
 import { match } from '../matching';
 import { savedAddress } from '../places';
@@ -12,9 +12,7 @@ export const feedShift = shift.extend({
   distanceMiles: z.number().nullable(),
   match,
   saved: z.boolean(),
-  application: z
-    .object({ id, status: z.string() as z.ZodType<ApplicationStatus> })
-    .nullable(),
+  application: z.object({ id, status: z.enum(applicationStatuses) }).nullable(),
 });
 export type FeedShift = z.infer<typeof feedShift>;
 

@@ -28,8 +28,13 @@ const facilityRow = sql`lateral (
  */
 function nearby(condition: Sql): Sql {
   return sql`
-    select * from (
-      select me.clinician_id as id, me.week_minutes, me.time_off
+    select id, week_minutes,
+      case
+        when time_off_span && daterange(s.first_date, s.last_date + 2) then (select time_off from preferences where clinician_id = me.id)
+        else '{}'
+      end as time_off
+    from (
+      select me.clinician_id as id, me.week_minutes, me.time_off_span
       from preferences me
       where me.verified and me.discipline = any(s.disciplines::discipline[]) and ${inBox('me', 'f', furthest)}
         and case
@@ -64,7 +69,7 @@ export function selectMatches(
   return sql`
     select me.id
     from (
-      select id, facility_id, type::text, disciplines, urgent, first_date, last_date, starts_at, ends_at,
+      select id, facility_id, type, disciplines, urgent, first_date, last_date, starts_at, ends_at,
         week_minutes, work_dates, work_spans
       from shifts where id = ${shiftId} offset 0
     ) as s,
@@ -103,7 +108,7 @@ export async function countRecipients(
 ): Promise<{ alerted: number; inRange: number }[]> {
   const { rows } = await prepared(sql<{ alerted: number; inRange: number }>`
     with draft as materialized (
-      select ${draft.id}::uuid as id, ${draft.facilityId}::uuid as facility_id, ${draft.type}::text as type,
+      select ${draft.id}::uuid as id, ${draft.facilityId}::uuid as facility_id, ${draft.type}::shift_type as type,
         ${draft.disciplines}::text[] as disciplines, ${draft.firstDate}::date as first_date, ${draft.lastDate}::date as last_date
     ),
     in_range as materialized (

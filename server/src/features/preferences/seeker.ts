@@ -36,7 +36,7 @@ const beforeSetup: Row = {
 
 export async function loadSeeker(db: Db, id: string): Promise<Seeker> {
   const { rows } = await prepared(sql<Row>`
-    select windows, time_off, max_miles, shift_types, discipline, lat, lng
+    select windows, time_off, max_miles, shift_types::text[], discipline, lat, lng
     from preferences where clinician_id = ${id}`).execute(db);
   const { lat, lng, timeOff, ...rest } = rows[0] ?? beforeSetup;
   return {
