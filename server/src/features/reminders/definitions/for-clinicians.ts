@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { reminderEvents } from '#features/notifications/catalogue/reminders';
 import { day, defineReminder, hour } from '../reminder';
 import { dayFacts, postingFacts } from './facts';
@@ -36,6 +36,28 @@ export const shiftAhead = defineReminder({
     salaryMaxCents: 's.salary_max_cents',
     isAnswered: 'b.answer is not null',
   },
+});
+
+/** As an instant is written in an event's data, whose index is on that text. */
+const asIso = (instant: string): RawBuilder<string> =>
+  sql`to_char(${sql.raw(instant)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** Any unread notice sets the time, but what goes again is the newest, which has the terms that hold. */
+export const changeUnseen = defineReminder({
+  event: reminderEvents.changeUnseen,
+  leads: [2 * hour],
+  pending: sql`
+    from events e
+    join applications a on a.id = e.ref_id
+    join notifications n on n.event_id = e.id and n.user_id = a.clinician_id,
+    lateral (select name, data from events where ref_id = a.id and data ? 'affectsFrom' order by id desc limit 1) newest
+    where n.read_at is null and e.data ? 'affectsFrom'
+      and (e.data ->> 'affectsFrom') collate "C" between ${asIso('sought.after')} and ${asIso('sought.through')}`,
+  subject: 'a',
+  deadline: "(e.data ->> 'affectsFrom')::timestamptz",
+  since: 'e.created_at',
+  recipient: 'a.clinician_id',
+  data: { name: 'newest.name', notice: 'newest.data' },
 });
 
 export const offerExpiring = defineReminder({

@@ -57,7 +57,7 @@ const postingUnfilled = defineEvent<
     };
     const makeUrgent = {
       label: t('reminders.unfilled.makeUrgent'),
-      link: `${open.link}?action=urgent`,
+      link: open.link,
     };
     return {
       title,
@@ -71,7 +71,7 @@ const postingUnfilled = defineEvent<
         ? { buttons: [open] }
         : {
             action: makeUrgent,
-            buttons: [makeUrgent, open],
+            buttons: [makeUrgent],
             footnote: t('reminders.unfilled.aboutUrgent'),
           }),
     };
