@@ -1,16 +1,11 @@
 import { addDays, weekdayOf } from '@mendshift/contract/shifts';
-import { after, type Span } from '../../server/src/platform/clock';
 import { localMoment } from '../../server/src/platform/zones';
-import type { World } from '../../server/test/world';
 
-/** Dates and times counted from the moment of seeding, so that the demo is always current. */
+/** Dates counted from the day of seeding, so that the demo is always current. */
 export class DemoCalendar {
   readonly today: string;
 
-  constructor(
-    private readonly world: World,
-    private readonly now: Date,
-  ) {
+  constructor(now: Date) {
     this.today = localMoment(now, 'America/Chicago').date;
   }
 
@@ -26,10 +21,5 @@ export class DemoCalendar {
       if (weekdayOf(date) % 6 !== 0) left--;
     }
     return date;
-  }
-
-  /** Sets the server's clock this far from the moment of seeding. */
-  setClock(offset: Span): void {
-    this.world.now = after(this.now, offset);
   }
 }

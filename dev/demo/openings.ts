@@ -5,18 +5,16 @@ import type { DemoCalendar } from './calendar';
 import { caseload, hours } from './caseloads';
 import { entriesOf, inTurn, type Cast } from './cast';
 import { facilities } from './facilities';
+import type { Story } from './timeline';
 
 const demand: Discipline[] = ['PT', 'OT', 'PT', 'SLP', 'PTA', 'OT', 'COTA'];
 
 /** Three weeks of open postings at every facility, posted over the last few days. */
-export async function addOpenings(
-  cast: Cast,
-  calendar: DemoCalendar,
-): Promise<void> {
+export async function* openings(cast: Cast, calendar: DemoCalendar): Story {
   let turn = 0;
   for (const [place, [login]] of entriesOf(facilities).reverse().entries()) {
     for (const discipline of demand) {
-      calendar.setClock({ days: -7, hours: ++turn });
+      yield { hours: ++turn - 90 };
       await postShift(cast[login], {
         ...caseload(discipline, turn + place),
         ...inTurn(Object.values(hours), turn),

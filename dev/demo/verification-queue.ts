@@ -1,5 +1,4 @@
 import { profileRoutes } from '@mendshift/contract/clinicians';
-import type { World } from '../../server/test/world';
 import type { DemoCalendar } from './calendar';
 import type { Cast } from './cast';
 import {
@@ -10,17 +9,18 @@ import {
   uploadLicense,
 } from './clinicians';
 import { addFacility } from './facilities';
+import type { Story } from './timeline';
 
 /** New clinicians, one with another's license number, a new facility and a renewal. */
-export async function addVerificationQueue(
-  world: World,
+export async function* verificationQueue(
   cast: Cast,
   calendar: DemoCalendar,
-): Promise<void> {
+): Story {
+  const { world } = cast.sofia;
   const expiry = calendar.day(610);
-  calendar.setClock({ hours: -50 });
+  yield { hours: -50 };
   await addClinician(world, 'noah', newcomers.noah, { expiry }, false);
-  calendar.setClock({ hours: -31 });
+  yield { hours: -31 };
   await addFacility(
     world,
     'willow',
@@ -31,15 +31,15 @@ export async function addVerificationQueue(
     },
     false,
   );
-  calendar.setClock({ hours: -20 });
+  yield { hours: -20 };
   await cast.sofia.call(profileRoutes.addLicense, {
     body: await uploadLicense(cast.sofia, clinicians.sofia, {
       expiry: calendar.day(1230),
     }),
   });
-  calendar.setClock({ hours: -6 });
+  yield { hours: -6 };
   await addClinician(world, 'imani', newcomers.imani, { expiry }, false);
-  calendar.setClock({ hours: -1 });
+  yield { hours: -1 };
   await addClinician(
     world,
     'theo',
