@@ -2,12 +2,12 @@ import { id, localDate } from '@mendshift/contract/core';
 import type { scheduleRoutes } from '@mendshift/contract/schedule';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { dayHoursOf } from '#features/applications/day-hours';
 import { withShifts } from '#features/shifts/load-shifts';
 import type { WorkingDay } from '#features/shifts/plan-days';
 import { readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { dayCoverage } from './coverage';
-import { dayHoursOf } from './day-hours';
 import {
   entryColumns,
   repostedPlaces,

@@ -1,10 +1,10 @@
 import type { Attendance, RosterDay } from '@mendshift/contract/schedule';
 import type { Selectable } from 'kysely';
+import { dayHoursOf } from '#features/applications/day-hours';
 import { canRepostDay } from '#features/applications/gaps';
 import { whyNotNoShow } from '#features/applications/rules';
 import type { Db } from '#platform/db/connect';
 import type { Bookings, TimesheetStatus } from '#platform/db/schema';
-import { dayHoursOf } from './day-hours';
 
 interface RosterRow extends Selectable<Bookings> {
   timesheet: TimesheetStatus | null;

@@ -17,7 +17,7 @@ import { RequirementsField } from './RequirementsField';
 import { WhenFields } from './WhenFields';
 
 interface PostingFieldsProps {
-  form: Pick<Form<PostingValues>, 'field' | 'values'>;
+  form: Pick<Form<PostingValues>, 'field' | 'values' | 'formState' | 'trigger'>;
   previews: Previews;
   today: string;
   timeZone: string;
@@ -37,7 +37,15 @@ export function PostingFields({
   const { days, problems, reach } = previews;
   const field: typeof form.field = (name) => {
     const props = form.field(name);
-    return { ...props, error: props.error ?? problems[name] };
+    return {
+      ...props,
+      error: props.error ?? problems[name],
+      onChange: (value) => {
+        props.onChange(value);
+        // One field can mend another, as a later date mends a start that has passed.
+        if (form.formState.isSubmitted) void form.trigger();
+      },
+    };
   };
 
   return (
