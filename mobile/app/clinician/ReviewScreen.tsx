@@ -69,7 +69,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
               </Card>
               <Card>
                 <ListRow
-                  leading={<Avatar name={facility.name} />}
+                  leading={<Avatar name={facility.name} tone="info" />}
                   title={facility.name}
                   subtitle={t('reviews.count', { count: facility.ratingCount })}
                   trailing={<Rating value={facility.ratingAvg} />}

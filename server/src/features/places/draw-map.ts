@@ -37,6 +37,7 @@ export async function drawMap({
         ({ lat, lng }) =>
           lat >= south && lat <= north && lng >= west && lng <= east,
       )
+      .filter((town) => !town.isNeighborhood)
       .slice(0, townsPerMap),
   };
 }

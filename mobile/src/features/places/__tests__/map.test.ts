@@ -55,7 +55,11 @@ test("a pin pushes a city's name aside and hides a village's", () => {
     { ...chicago, name: 'Village', population: 2000 },
   ];
   const pin = toPixel(view, chicago);
-  const labels = placeLabels(towns, view, [pin]);
+  const labels = placeLabels(
+    towns,
+    view,
+    groupPins([pinAt('a', chicago.lat, chicago.lng)], view),
+  );
   expect(labels.map(({ town }) => town.name)).toEqual(['Chicago']);
   expect(labels[0]?.y).toBeGreaterThan(pin.y + 20);
 });

@@ -25,7 +25,14 @@ export function LeafletMap({ view: firstView, ...marks }: MapScene): ReactNode {
   // A new size keeps the view that she has dragged to. A new origin or radius doesn't.
   const onNewSubject = useEffectEvent(recenter);
   useEffect(() => onNewSubject(), [center.lat, center.lng, marks.radiusMiles]);
-  useEffect(() => void map?.invalidateSize(), [map, width, height]);
+
+  // The list that a tap opens takes room from the map, and must not hide the pin that was tapped.
+  const onResize = useEffectEvent(() => {
+    const selected = marks.pins.find(({ id }) => id === marks.selectedId);
+    map?.invalidateSize();
+    if (selected) map?.panInside(selected, { padding: [48, 48] });
+  });
+  useEffect(() => onResize(), [width, height]);
 
   return (
     <>

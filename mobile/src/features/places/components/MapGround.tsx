@@ -32,17 +32,17 @@ function BuiltUp({
   const { built } = useTheme().colors.map;
   const fade = useId();
   return (
-    <G>
+    <G opacity={0.26}>
       <Defs>
         <RadialGradient id={fade}>
-          <Stop offset={0.25} stopColor={built} stopOpacity={0.16} />
+          <Stop offset={0.1} stopColor={built} stopOpacity={0.5} />
           <Stop offset={1} stopColor={built} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       {towns.map((town) => {
         const { x, y } = toPixel(view, town);
         const r =
-          (town.population ** 0.4 / 16) * pixelsPerMile(view.zoom, town);
+          (town.population ** 0.4 / 15) * pixelsPerMile(view.zoom, town);
         const shows =
           r > 3 && Math.min(x, y, view.width - x, view.height - y) > -r;
         return (

@@ -17,11 +17,11 @@ export function MapLegend({ view }: { view: Viewport }): ReactNode {
     roundMiles.find((length) => length * perMile <= longestScale) ?? 1;
   return (
     <View style={styles.legend}>
-      <View aria-hidden>
+      <View aria-hidden style={styles.plate}>
         <Text style={styles.small}>{t('places.map.scale', { miles })}</Text>
         <View style={[styles.scale, { width: miles * perMile }]} />
       </View>
-      <Text align="right" style={styles.small}>
+      <Text align="right" style={[styles.small, styles.plate]}>
         {t('places.map.credits')}
       </Text>
     </View>
@@ -31,8 +31,8 @@ export function MapLegend({ view }: { view: Viewport }): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   legend: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    left: space.xs,
+    right: space.xs,
     bottom: space.xs,
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -46,6 +46,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.map.label,
+  },
+  plate: {
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: colors.map.land,
   },
   small: { fontSize: 10, lineHeight: 14, color: colors.map.label },
 }));

@@ -57,11 +57,7 @@ export function MapOverlay({
     ({ x, y }) => Math.min(x, y, width - x, height - y) > 0,
   );
   const homeAt = home && toPixel(view, home);
-  const labels = placeLabels(
-    data?.towns ?? [],
-    view,
-    homeAt ? [...groups, homeAt] : groups,
-  );
+  const labels = placeLabels(data?.towns ?? [], view, groups, homeAt);
 
   return (
     <View style={[styles.overlay, { width, height }]}>

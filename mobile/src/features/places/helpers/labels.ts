@@ -1,5 +1,5 @@
 import type { Town } from '@mendshift/contract/places';
-import { pinSize } from './pins';
+import type { PinGroup } from './pins';
 import { toPixel, type Pixel, type Size, type Viewport } from './viewport';
 
 /** A rectangle by its middle. */
@@ -13,6 +13,7 @@ export interface Label extends Patch {
 
 const gap = { x: 22, y: 24 };
 const edge = 4;
+const legendHeight = 24;
 /** A large city whose spot is taken by a pin moves aside rather than going unnamed. */
 const sidesteps = [
   [0, 0],
@@ -35,7 +36,7 @@ function overlap(a: Patch, b: Patch, room = { x: 0, y: 0 }): boolean {
 function isInside({ x, y, width, height }: Patch, view: Size): boolean {
   return (
     Math.min(x, view.width - x) > width / 2 + edge &&
-    Math.min(y, view.height - y) > height / 2 + edge
+    Math.min(y, view.height - legendHeight - y) > height / 2 + edge
   );
 }
 
@@ -56,18 +57,22 @@ function spotsFor(town: Town, view: Viewport): Label[] {
     .map(([right, down]) => ({ ...label, x: x + right, y: y + down }));
 }
 
-/** Names towns, largest first, wherever that leaves other names and the pins clear. `pinTips` are where pins point. */
+function patchOf({ x, y, first, count }: PinGroup): Patch {
+  const characters = first.label.length + (count > 1 ? 3 : 0);
+  return { x, y: y - 18, width: characters * 8 + 24, height: 38 };
+}
+
+/** Names towns, largest first, wherever that leaves other names, the pins and home clear. */
 export function placeLabels(
   towns: readonly Town[],
   view: Viewport,
-  pinTips: readonly Pixel[],
+  groups: readonly PinGroup[],
+  home?: Pixel | null,
 ): Label[] {
-  const pins = pinTips.map(({ x, y }) => ({
-    x,
-    y: y - 10,
-    width: pinSize.width,
-    height: pinSize.height + 12,
-  }));
+  const pins = [
+    ...groups.map(patchOf),
+    ...(home ? [{ ...home, width: 36, height: 36 }] : []),
+  ];
   const labels: Label[] = [];
   const isFree = (spot: Label): boolean =>
     isInside(spot, view) &&

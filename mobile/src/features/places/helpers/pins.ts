@@ -41,7 +41,7 @@ export interface PinGroup extends Pixel {
   count: number;
 }
 
-export const pinSize = { width: 68, height: 44 };
+const pinSize = { width: 68, height: 44 };
 
 /** Joins the pins that would overlap in this view. */
 export function groupPins(pins: readonly MapPin[], view: Viewport): PinGroup[] {

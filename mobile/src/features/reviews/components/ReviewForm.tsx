@@ -51,7 +51,7 @@ export function ReviewForm({
     >
       <Card>
         <Stack align="center" style={styles.question}>
-          <Avatar name={facilityName} size="large" />
+          <Avatar name={facilityName} tone="info" size="large" />
           <Text role="heading" aria-level={2} variant="title" align="center">
             {t('reviews.write.question', { facility: facilityName })}
           </Text>

@@ -1,6 +1,7 @@
 import type { HoursPreview } from '@mendshift/contract/timesheets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
 import { Row } from '@/components/ui/Row';
 import { TimeField } from '@/components/ui/TimeField';
@@ -29,6 +30,7 @@ export function ClockFields({
 }: ClockFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasRoomForIcons = useWindowDimensions().width >= 360;
 
   function timeField(end: End): ReactNode {
     const { value, onChange, error } = field(end);
@@ -38,13 +40,14 @@ export function ClockFields({
       <TimeField
         key={end}
         label={t(`timesheets.${end}`)}
-        icon={icons[end]}
+        icon={hasRoomForIcons ? icons[end] : null}
         value={wallTimeOf(value)}
         onChange={onChange}
         hint={readDate === date ? undefined : format.day(readDate)}
         error={
-          problem
-            ? t(`problems.${problem.code}`, { replace: problem.values })
+          preview
+            ? problem &&
+              t(`problems.${problem.code}`, { replace: problem.values })
             : error
         }
       />
