@@ -29,7 +29,7 @@ create table applications (
   unique (shift_id, clinician_id)
 );
 create index on applications (clinician_id, (closed_reason is null), updated_at, id);
-create index on applications (shift_id) where status in ('applied', 'shortlisted', 'offered');
+create index on shifts (starts_at) where status = 'open';
 create index on applications (facility_id, status, created_at);
 create index on applications (offer_expires_at) where status = 'offered';
 

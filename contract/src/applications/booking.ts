@@ -68,6 +68,8 @@ export const booking = bookedDay.extend({
   arrivalNotes: z.string(),
   /** Those still to come, soonest first. */
   reminders: z.array(localMoment),
+  /** How many days were cancelled along with it, itself included. Lists show only the first of them. */
+  daysCancelled: z.number(),
   canReview: z.boolean(),
 });
 export type Booking = z.infer<typeof booking>;

@@ -19,7 +19,11 @@ export const refusals = {
     "You can say that you're running late from 24 hours before the start.",
   no_show_too_early: 'A no-show can be marked from 15 minutes after the start.',
   no_show_has_timesheet: 'A timesheet has been submitted for this day.',
+  no_show_stands:
+    "This no-show can't be undone, because the clinician is no longer free for those hours.",
   nothing_to_repost: 'There is no empty place left to post again.',
+  headcount_below_filled:
+    "The headcount can't be less than the {{filled}} already booked. Release someone first.",
   edit_double_books:
     "{{name}} is booked on this posting and can't work the new hours. Release them first, or keep the hours.",
   edit_outruns_license:
@@ -28,7 +32,4 @@ export const refusals = {
     '{{name}} is booked as {{discipline}}. Release them first, or keep that discipline.',
 };
 
-export const problems = {
-  below_filled:
-    "It can't be less than the {{filled}} already booked. Release someone first.",
-};
+export const problems = {};

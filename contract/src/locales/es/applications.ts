@@ -1,4 +1,6 @@
-export const refusals = {
+import type * as en from '../en/applications';
+
+export const refusals: typeof en.refusals = {
   overlap: 'Este turno se cruza con el que tienes en {{facility}} ({{when}}).',
   other_discipline: 'Esta publicación es para otra disciplina.',
   application_closed: 'Esta postulación ya se cerró.',
@@ -20,7 +22,11 @@ export const refusals = {
   no_show_too_early:
     'Puedes marcar una ausencia desde 15 minutos después del inicio.',
   no_show_has_timesheet: 'Ya se envió una hoja de horas de este día.',
+  no_show_stands:
+    'No se puede deshacer esta ausencia porque la persona ya no tiene libre ese horario.',
   nothing_to_repost: 'No queda ningún lugar vacío por volver a publicar.',
+  headcount_below_filled:
+    'Los lugares no pueden ser menos que los {{filled}} ya reservados. Libera a alguien primero.',
   edit_double_books:
     '{{name}} tiene reserva en esta publicación y no puede trabajar en el nuevo horario. Libera su lugar primero o conserva el horario.',
   edit_outruns_license:
@@ -29,7 +35,4 @@ export const refusals = {
     '{{name}} tiene reserva como {{discipline}}. Libera su lugar primero o conserva esa disciplina.',
 };
 
-export const problems = {
-  below_filled:
-    'No puede ser menor que los lugares ya reservados ({{filled}}). Libera a alguien primero.',
-};
+export const problems: typeof en.problems = {};

@@ -2,7 +2,12 @@ import {
   openStatuses,
   type ApplicationStatus,
 } from '@mendshift/contract/applications';
-import type { RefusalCode } from '@mendshift/contract/core';
+import type {
+  Discipline,
+  RefusalCode,
+  VerificationStatus,
+} from '@mendshift/contract/core';
+import type { Shift } from '@mendshift/contract/shifts';
 import type { Selectable } from 'kysely';
 import { after, before } from '#platform/clock';
 import type { Bookings, TimesheetStatus } from '#platform/db/schema';
@@ -28,6 +33,30 @@ export function offerExpiry(offeredAt: Date, start: string): Date {
   return new Date(
     Math.min(after(offeredAt, { hours: 24 }).getTime(), Date.parse(start)),
   );
+}
+
+export function isFirstToAccept(shift: Shift, offerCount: number): boolean {
+  return offerCount > shift.headcount - shift.filled;
+}
+
+interface Offered {
+  offerExpiresAt: Date | null;
+  verification: VerificationStatus;
+  discipline: Discipline;
+  licensed: boolean;
+}
+
+/** Why an offer can't be accepted, or null. An overlap is not among these: it is refused with other postings to try. */
+export function whyNotAccept(
+  offer: Offered,
+  shift: Shift,
+  now: Date,
+): RefusalCode | null {
+  if (!offer.offerExpiresAt || offer.offerExpiresAt <= now)
+    return 'offer_expired';
+  if (offer.verification !== 'verified') return 'verification_required';
+  if (!shift.disciplines.includes(offer.discipline)) return 'other_discipline';
+  return offer.licensed ? null : 'license_not_covering';
 }
 
 type Day = Pick<Selectable<Bookings>, 'status' | 'startsAt' | 'endsAt'>;

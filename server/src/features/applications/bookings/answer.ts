@@ -1,0 +1,67 @@
+import type { bookingRoutes } from '@mendshift/contract/applications';
+import { applicationEvents } from '#features/notifications/catalogue/applications';
+import { reminderEvents } from '#features/notifications/catalogue/reminders';
+import { retract } from '#features/notifications/retract';
+import { after } from '#platform/clock';
+import { transact } from '#platform/db/transact';
+import { conflict } from '#platform/http/refusal';
+import type { Handler } from '#platform/http/serve';
+import { localMoment } from '#platform/zones';
+import { dayHoursOf } from '../day-hours';
+import { holdDay } from '../locks';
+import { loadBooking } from '../my-shifts/bookings';
+import { markSeen } from '../my-shifts/mark-seen';
+import { tellFacility } from '../notices';
+import { whyNotAhead, whyNotLate } from '../rules';
+
+export const answer: Handler<typeof bookingRoutes.answer> = (
+  { params, body, caller },
+  services,
+) =>
+  transact(services, async (tx) => {
+    const { day, ...held } = await holdDay(tx, params.id, caller);
+    const lateMinutes = body.answer === 'late' ? body.lateMinutes : null;
+    const blocked = lateMinutes
+      ? whyNotLate(day, tx.now)
+      : whyNotAhead(day, tx.now);
+    if (blocked) throw conflict(blocked);
+    if (day.answer === body.answer && day.lateMinutes === lateMinutes)
+      return loadBooking(tx, day.id, caller.id, tx.now);
+
+    await tx
+      .updateTable('bookings')
+      .set({ answer: body.answer, lateMinutes })
+      .where('id', '=', day.id)
+      .execute();
+    await retract(tx, {
+      refIds: [day.id],
+      events: [reminderEvents.bookingUnconfirmed],
+      because: 'settled',
+    });
+    await markSeen(tx, caller.id, day, tx.now);
+
+    const { timeZone } = held.shift;
+    const hours = dayHoursOf(day, timeZone);
+    if (lateMinutes) {
+      const arrival = localMoment(
+        after(day.startsAt, { minutes: lateMinutes }),
+        timeZone,
+      );
+      await tellFacility(
+        tx,
+        applicationEvents.runningLate,
+        held,
+        { hours, lateMinutes, arrival },
+        day.endsAt,
+      );
+    } else {
+      await tellFacility(
+        tx,
+        applicationEvents.attendanceConfirmed,
+        held,
+        { hours },
+        day.startsAt,
+      );
+    }
+    return loadBooking(tx, day.id, caller.id, tx.now);
+  });

@@ -1,0 +1,67 @@
+import type { postingChangeRoutes } from '@mendshift/contract/applications';
+import { requireVerifiedFacility } from '#features/facilities/require-verified-facility';
+import { applyEdit } from '#features/shifts/apply-edit';
+import { publishShift } from '#features/shifts/publish-shift';
+import { loadDays } from '#features/shifts/shift-days';
+import { transact } from '#platform/db/transact';
+import { conflict } from '#platform/http/refusal';
+import type { Handler } from '#platform/http/serve';
+import { canRepostDay, placesToRepost } from '../gaps';
+import { holdDay, lockOwnShift } from '../locks';
+
+export const repostDay: Handler<typeof postingChangeRoutes.repostDay> = (
+  { params, caller },
+  services,
+) =>
+  transact(services, async (tx) => {
+    const facility = await requireVerifiedFacility(tx, caller);
+    const { shift, day } = await holdDay(tx, params.id, caller);
+    const gap = await tx
+      .selectFrom('bookings as b')
+      .select('id')
+      .where('id', '=', day.id)
+      .where(canRepostDay(tx.now))
+      .executeTakeFirst();
+    if (!gap) throw conflict('nothing_to_repost');
+
+    const posting = applyEdit(
+      { ...shift, type: 'per_diem' },
+      { date: day.date, headcount: 1, urgent: true },
+    );
+    const repost = await publishShift(tx, facility, posting);
+    await tx
+      .insertInto('reposts')
+      .values({ shiftId: repost.id, contractId: shift.id, bookingId: day.id })
+      .execute();
+    return repost;
+  });
+
+export const repostRest: Handler<typeof postingChangeRoutes.repostRest> = (
+  { params, caller },
+  services,
+) =>
+  transact(services, async (tx) => {
+    const facility = await requireVerifiedFacility(tx, caller);
+    const shift = await lockOwnShift(tx, params.id, caller);
+    const { headcount } = await tx
+      .selectFrom('shifts as s')
+      .select(placesToRepost(tx.now).as('headcount'))
+      .where('id', '=', shift.id)
+      .executeTakeFirstOrThrow();
+    const [next, ...later] = (await loadDays(tx, shift.id)).filter(
+      ({ startsAt }) => startsAt > tx.now,
+    );
+    if (!next || headcount === 0) throw conflict('nothing_to_repost');
+
+    const type = later.length > 0 ? shift.type : 'per_diem';
+    const repost = await publishShift(
+      tx,
+      facility,
+      applyEdit({ ...shift, type }, { date: next.date, headcount }),
+    );
+    await tx
+      .insertInto('reposts')
+      .values({ shiftId: repost.id, contractId: shift.id })
+      .execute();
+    return repost;
+  });
