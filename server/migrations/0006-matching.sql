@@ -22,15 +22,17 @@ create table preferences (
   time_off_span daterange not null generated always as (range_merge(time_off)) stored,
   max_miles smallint not null default 50 check (max_miles between 1 and 150),
   shift_types shift_type[] not null default '{per_diem,short_term,full_time}' check (cardinality(shift_types) > 0),
-  -- Copied from her profile by the trigger below, so that one index can say whom to alert.
+  -- Copied from her profile and bookings by the triggers below, so that one index can say whom to alert.
   discipline discipline,
   verified boolean not null default false,
   lat double precision,
-  lng double precision
+  lng double precision,
+  -- No booking of hers ends later. It never moves back, so racing writes can't make it too early.
+  booked_until timestamptz
 );
 -- An index row holds 2,704 bytes, and the most scattered week allowed nearly fills one.
 create index preferences_to_alert on preferences (discipline, lng, lat)
-  include (clinician_id, max_miles, week_minutes, shift_types, time_off_span) where verified;
+  include (clinician_id, booked_until, max_miles, week_minutes, shift_types, time_off_span) where verified;
 
 create function copy_profile_to_preferences() returns trigger language plpgsql as $$
 begin
@@ -43,6 +45,22 @@ end $$;
 
 create trigger copy_to_preferences after insert or update of discipline, verification, lat, lng on clinicians
 for each row execute function copy_profile_to_preferences();
+
+create function extend_booked_until() returns trigger language plpgsql as $$
+begin
+  update preferences set booked_until = latest.ends_at
+  from (select clinician_id, max(ends_at) as ends_at from written group by clinician_id) as latest
+  where preferences.clinician_id = latest.clinician_id and (booked_until >= latest.ends_at) is not true;
+  return null;
+end $$;
+
+create trigger extend_on_insert after insert on bookings
+referencing new table as written for each statement execute function extend_booked_until();
+create trigger extend_on_update after update on bookings
+referencing new table as written for each statement execute function extend_booked_until();
+
+-- The exclusion constraint's index could say what she has booked, but takes several times as long.
+create index bookings_ahead on bookings (clinician_id, ends_at) include (starts_at, shift_id) where status = 'booked';
 
 alter table facilities add column name_key text not null generated always as (search_key(name)) stored;
 create index facilities_by_place on facilities (lng, lat) include (id, rating_avg);

@@ -25,16 +25,18 @@ const facilityRow = sql`lateral (
 /**
  * Verified, licensed clinicians of posting `s`'s disciplines who take its type and travel as far as facility `f`.
  * The index answers all but the license, cheapest test first: a square around her home comes before the circle.
+ * Her time off, and her bookings from `since` on, are read only if the index says that they could matter.
  */
-function nearby(condition: Sql): Sql {
+function nearby(condition: Sql, since: Sql): Sql {
   return sql`
     select id, week_minutes,
       case
         when time_off_span && daterange(s.first_date, s.last_date + 2) then (select time_off from preferences where clinician_id = me.id)
         else '{}'
-      end as time_off
+      end as time_off,
+      case when booked_until > ${since} then ${busyTime(sql`me.id`, since)} else '{}' end as busy
     from (
-      select me.clinician_id as id, me.week_minutes, me.time_off_span
+      select me.clinician_id as id, me.week_minutes, me.time_off_span, me.booked_until
       from preferences me
       where me.verified and me.discipline = any(s.disciplines::discipline[]) and ${inBox('me', 'f', furthest)}
         and case
@@ -75,7 +77,7 @@ export function selectMatches(
     ) as s,
     ${facilityRow},
     lateral (
-      select me.id from (select *, ${busyTime(sql`me.id`, sql`s.starts_at`)} as busy from (${nearby(suitsHerWeek)}) as me) as me
+      select me.id from (${nearby(suitsHerWeek, sql`s.starts_at`)}) as me
       where ${condition} and ${isFree} offset 0
     ) as me`;
 }
@@ -112,10 +114,10 @@ export async function countRecipients(
         ${draft.disciplines}::text[] as disciplines, ${draft.firstDate}::date as first_date, ${draft.lastDate}::date as last_date
     ),
     in_range as materialized (
-      select me.*, ${busyTime(sql`me.id`, sql`(select ${now}::timestamptz)`)} as busy
+      select me.*
       from draft s,
         ${facilityRow},
-        lateral (${nearby(sql`true`)}) as me
+        lateral (${nearby(sql`true`, sql`${now}::timestamptz`)}) as me
     )
     select (select count(*) from in_range) as in_range,
       (select count(*) from in_range me where ${suitsHerWeek} and ${isFree} and ${isNews(draft.id)}) as alerted

@@ -10,9 +10,11 @@ import { localMoment } from '#platform/zones';
 import { explainHours } from './explain-hours';
 import type { Facts } from './facts';
 
+/** Without the noise of floating point, which would round 19.9999999 down. */
+const exact = (points: number): number => Math.round(points * 1e6) / 1e6;
+
 /** Whole points that add up to the rounded score: each part is rounded down, and the largest remainders get the rest. */
 function toPoints({ score, fit }: Facts, stars: number): Match['points'] {
-  const exact = (points: number): number => Math.round(points * 1e6) / 1e6;
   const total = Math.round(exact(score * 100));
   const availability = exact(fullPoints.availability * fit);
   const rating = exact((fullPoints.rating * stars) / 5);

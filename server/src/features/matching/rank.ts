@@ -36,8 +36,8 @@ function unseen(tier: 0 | 1, rows: Sql): Sql {
     where seen.tier = 0 ${sql.raw(tier ? 'or' : 'and')} (rank, starts_at, id) > (seen.rank, seen.starts_at, seen.id)`;
 }
 
-function firstOf(rows: Sql, count: Sql = sql`seen.count`): Sql {
-  return sql`select * from (${rows}) as page order by rank, starts_at, id limit ${count}`;
+function firstOf(rows: Sql): Sql {
+  return sql`select * from (${rows}) as page order by rank, starts_at, id limit seen.count`;
 }
 
 const keyColumns = sql`s.starts_at, s.id`;
@@ -77,7 +77,7 @@ function untaggedAt(search: Search, facilities: Sql): Sql {
  * Any pageful of untagged postings sets a bar that the true page must reach. One is drawn from the most promising
  * facilities, and then only those whose best possible score reaches the bar are read.
  */
-function untagged(search: Search, count: Sql): Sql {
+function untagged(search: Search): Sql {
   const bestFit = sql`(not isempty(me.week_minutes))::int`;
   const sample = sql`${untaggedAt(search, sql`table promising`)} limit 4 * seen.count`;
   const bar = sql`select rank from (${sample}) as sample order by rank offset seen.count - 1 limit 1`;
@@ -85,14 +85,17 @@ function untagged(search: Search, count: Sql): Sql {
     with promising as materialized (
       select f.*, -${score(bestFit)} as best from (${wantedFacilities(search)}) as f order by best
     )
-    ${firstOf(untaggedAt(search, sql`select * from promising where best <= coalesce((${bar}), 0)`), count)}`;
+    ${firstOf(untaggedAt(search, sql`select * from promising where best <= coalesce((${bar}), 0)`))}`;
 }
 
-/** Tagged postings all have a fit of 1, so their score is their facility's. The rest are read only if room is left. */
-function byMatch(search: Search): Sql {
-  return sql`
-    with tagged as (${byFacility(search, reachableFacilities(search), sql`-${score(sql`1`)}`, fitsFully)})
-    table tagged union all (${untagged(search, sql`seen.count - (select count(*) from tagged)`)})`;
+/** Tagged postings all have a fit of 1, so their score is their facility's. */
+function tagged(search: Search): Sql {
+  return byFacility(
+    search,
+    reachableFacilities(search),
+    sql`-${score(sql`1`)}`,
+    fitsFully,
+  );
 }
 
 function byDistance(search: Search): Sql {
@@ -114,13 +117,22 @@ function byPosting(search: Search, rank: Sql, seek: Sql = sql`true`): Sql {
 const byDate = (search: Search): Sql =>
   byPosting(search, sql`0::float8`, sql`s.starts_at >= seen.starts_at`);
 
-const sorts: Record<FeedSort, (search: Search) => Sql> = {
-  match: byMatch,
-  distance: (search) =>
-    search.seeker.origin ? byDistance(search) : byDate(search),
-  pay: (search) => byPosting(search, sql`s.pay_rank`),
-  date: byDate,
-};
+const byPay = (search: Search): Sql => byPosting(search, sql`s.pay_rank`);
+
+type Stretch = (search: Search) => Sql;
+
+/** The stretches of the feed that lie ahead, in order. A later one is read only if the page still has room. */
+export function stretchesAhead(
+  { seeker }: Search,
+  { sort, after }: PageWanted,
+): Stretch[] {
+  if (sort === 'pay') return [byPay];
+  if (sort !== 'match')
+    return [sort === 'distance' && seeker.origin ? byDistance : byDate];
+  const mayFindTags =
+    seeker.origin && seeker.windows.length > 0 && after?.tier !== 1;
+  return mayFindTags ? [tagged, untagged] : [untagged];
+}
 
 export interface PageWanted {
   sort: FeedSort;
@@ -128,14 +140,15 @@ export interface PageWanted {
   after?: Position;
 }
 
-/** A `from` list that gives `me`, and as `ranked` the positions of one page. */
+/** A `from` list that gives `me`, and as `ranked` the next positions of a stretch. */
 export function rankedPostings(
   search: Search,
-  { sort, count, after = top }: PageWanted,
+  stretch: Stretch,
+  { count, after = top }: PageWanted,
 ): Sql {
   return sql`${searchRows(search)}, (
     select ${after.tier}::int as tier, ${after.rank}::float8 as rank, ${after.startsAt}::timestamptz as starts_at,
       ${after.id}::uuid as id, ${count}::int as count
     offset 0
-  ) as seen, lateral (${sorts[sort](search)}) as ranked`;
+  ) as seen, lateral (${stretch(search)}) as ranked`;
 }

@@ -16,16 +16,13 @@ export function withinLimit(distance: Sql = sql`f.miles`): Sql {
 
 export const insideWindows = sql`s.week_minutes <@ me.week_minutes`;
 
-/** No working day is longer, which bounds how far back an overlapping booking can start. */
-const longestDay = sql`interval '25 hours'`;
-
 const onTimeOff = sql`me.time_off && s.work_dates`;
 
 /** The value of `me.busy`: the time that her bookings take up, from `since` on. */
 export function busyTime(clinicianId: Sql, since: Sql): Sql {
   return sql`(
     select coalesce(range_agg(tstzrange(b.starts_at, b.ends_at)), '{}') from bookings b
-    where b.clinician_id = ${clinicianId} and b.status = 'booked' and b.starts_at > ${since} - ${longestDay}
+    where b.clinician_id = ${clinicianId} and b.status = 'booked' and b.ends_at > ${since}
   )`;
 }
 
@@ -35,7 +32,7 @@ export const mayBeBooked = sql`me.busy && tstzrange(s.starts_at, s.ends_at)`;
 /** Whether booking `b` is in the posting's way. */
 export const bookingClashes = sql`
   b.clinician_id = me.id and b.status = 'booked' and b.shift_id is distinct from s.id
-  and b.starts_at between s.starts_at - ${longestDay} and s.ends_at
+  and b.ends_at > s.starts_at and b.starts_at < s.ends_at
   and tstzrange(b.starts_at, b.ends_at) && s.work_spans`;
 
 export const isFree = sql`
