@@ -5,20 +5,19 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { useConfirm } from '@/components/ui/questions';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { Spinner } from '@/components/ui/Spinner';
 import { isTabOf } from '@/constants/tabs';
-import { useSignOutMutation } from '@/features/auth/api';
-import { signedOut } from '@/features/auth/sessionSlice';
+import {
+  DeleteAccountRow,
+  DownloadDataRow,
+  SignOutRow,
+} from '@/features/accounts/components/AccountActions';
 import { useChangeAccount } from '@/features/auth/useChangeAccount';
 import { useUser } from '@/features/auth/useUser';
 import { ChannelSwitches } from '@/features/notifications/components/ChannelSwitches';
 import { useGo } from '@/hooks/useGo';
 import { languageNames } from '@/locales';
-import { useAppDispatch } from '@/redux/hooks';
-import { attempt } from '@/services/feedback';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -63,47 +62,20 @@ export function SettingsScreen(): ReactNode {
           onPress={() => go.to('NotificationSettings')}
         />
       </Card>
-      <Card gap="xs">
+      <Card title={t('settings.account')}>
+        <DownloadDataRow />
+        <Divider />
+        <SignOutRow />
+        <Divider />
+        <DeleteAccountRow />
+      </Card>
+      <Card>
         <ListRow
           icon="info"
           title={t('settings.about')}
           onPress={() => go.to('About')}
         />
-        <Divider />
-        <SignOutRow />
       </Card>
     </Screen>
-  );
-}
-
-function SignOutRow(): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const [endSession, { isLoading }] = useSignOutMutation();
-
-  // The server must hear of it first, or this device would go on getting her pushes.
-  async function signOut(): Promise<void> {
-    await endSession().unwrap();
-    dispatch(signedOut());
-  }
-
-  async function ask(): Promise<void> {
-    const question = {
-      title: t('settings.signOut.question'),
-      message: t('settings.signOut.message'),
-      confirmLabel: t('settings.signOut.label'),
-    };
-    if (await confirm(question)) await attempt(signOut);
-  }
-
-  return (
-    <ListRow
-      icon="log-out"
-      title={t('settings.signOut.label')}
-      trailing={isLoading && <Spinner />}
-      disabled={isLoading}
-      onPress={() => void ask()}
-    />
   );
 }

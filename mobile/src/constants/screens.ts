@@ -24,7 +24,7 @@ export type ScreenParams = {
   Licenses: Query<'renew'> | undefined;
   Schedule: ListQuery | undefined;
   PostShift: Query<'edit' | 'copy' | 'date'> | undefined;
-  Posting: { shiftId: string } & ListQuery & Query<'action'>;
+  Posting: { shiftId: string } & ListQuery;
   Applicants: ListQuery | undefined;
   Applicant: { applicationId: string };
   Facility: undefined;

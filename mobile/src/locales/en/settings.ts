@@ -19,9 +19,9 @@ export const settings = {
     blocked: "Your account can't be deleted yet",
     done: 'Your account was deleted.',
     clinician:
-      'This can\'t be undone. We remove your login, contact details, home address, licenses, files, preferences and the text of your messages. Your reviews will show as "Former clinician". Days you worked and their timesheets stay with each facility, with your name, as its record of work.',
+      'This can\'t be undone. We remove your login, contact details, home address, licenses, files, preferences and the text of your messages. Your reviews will show as "Former clinician".\n\nYour past applications, days worked and timesheets stay with each facility, with your name, as its record of work.',
     facility:
-      "This can't be undone. We remove your login, contact details and the text of your messages, and cancel your open postings. Days worked and their timesheets stay with each clinician, with the facility's name, as their record of work.",
+      "This can't be undone. We remove your login, contact details and the text of your messages, and cancel your open postings.\n\nDays worked and their timesheets stay with each clinician, with the facility's name, as their record of work.",
     admin:
       "This can't be undone. We remove your login. The decisions that you made stay on record.",
   },

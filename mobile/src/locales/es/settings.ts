@@ -21,9 +21,9 @@ export const settings: typeof en = {
     blocked: 'Aún no se puede eliminar tu cuenta',
     done: 'Tu cuenta se eliminó.',
     clinician:
-      'No se puede deshacer. Borramos tu acceso, tus datos de contacto, tu domicilio, tus licencias, archivos y preferencias, y el texto de tus mensajes. Tus reseñas quedarán sin tu nombre. Los días que trabajaste y sus hojas de horas quedan en cada centro, con tu nombre, como su registro de trabajo.',
+      'No se puede deshacer. Borramos tu acceso, tus datos de contacto, tu domicilio, tus licencias, archivos y preferencias, y el texto de tus mensajes. Tus reseñas quedarán sin tu nombre.\n\nTus postulaciones pasadas, días trabajados y hojas de horas quedan en cada centro, con tu nombre, como su registro de trabajo.',
     facility:
-      'No se puede deshacer. Borramos tu acceso, tus datos de contacto y el texto de tus mensajes, y cancelamos tus publicaciones abiertas. Los días trabajados y sus hojas de horas quedan con cada terapeuta, con el nombre del centro, como su registro de trabajo.',
+      'No se puede deshacer. Borramos tu acceso, tus datos de contacto y el texto de tus mensajes, y cancelamos tus publicaciones abiertas.\n\nLos días trabajados y sus hojas de horas quedan con cada terapeuta, con el nombre del centro, como su registro de trabajo.',
     admin:
       'No se puede deshacer. Borramos tu acceso. Las decisiones que tomaste quedan registradas.',
   },
