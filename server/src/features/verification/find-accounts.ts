@@ -22,24 +22,43 @@ function matching(search: string): RawBuilder<string> {
   )`;
 }
 
+const sampleSize = 400;
+
 export const findAccounts: Handler<
   typeof verificationRoutes.findAccounts
 > = async ({ query: { search, role, cursor, limit } }, { db }) => {
-  let users = db
+  const inOrder = db
     .selectFrom('users')
     .select(['id', 'email'])
-    .where('role', '<>', 'admin')
+    .where('role', role ? '=' : '<>', role ?? 'admin')
     .where('email', '>', readCursor(cursor, email) ?? '')
-    .orderBy('email')
-    .limit(limit + 1);
-  if (role) users = users.where('role', '=', role);
-  if (search) users = users.where('id', 'in', matching(search));
+    .orderBy('email');
 
-  const { items, nextCursor } = toPage(
-    await users.execute(),
-    limit,
-    (user) => user.email,
-  );
+  // A common word fills a page from the next few accounts, which spares sorting all its matches. A rare one has few to sort.
+  async function searchFor(
+    matches: RawBuilder<string>,
+  ): Promise<{ id: string; email: string }[]> {
+    const nearest = await db
+      .selectFrom(inOrder.limit(sampleSize).as('sample'))
+      .selectAll()
+      .where(
+        sql<boolean>`(select true from ${matches} as hit where hit.id = sample.id limit 1)`,
+      )
+      .orderBy('email')
+      .limit(limit + 1)
+      .execute();
+    return nearest.length > limit
+      ? nearest
+      : inOrder
+          .where('id', 'in', matches)
+          .limit(limit + 1)
+          .execute();
+  }
+
+  const users = await (search
+    ? searchFor(matching(search))
+    : inOrder.limit(limit + 1).execute());
+  const { items, nextCursor } = toPage(users, limit, (user) => user.email);
   return {
     items: await loadAccounts(
       db,

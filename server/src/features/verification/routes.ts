@@ -11,6 +11,7 @@ import { findAccounts } from './find-accounts';
 import { loadSubmission } from './load-submission';
 import { countQueue, listQueue } from './queue';
 import { approve, reject } from './review';
+import { revoke } from './revoke';
 import { saveFacility } from './save-facility';
 import { saveProfile } from './save-profile';
 
@@ -54,4 +55,5 @@ export const routes = [
   ),
   serve(verificationRoutes.approve, approve),
   serve(verificationRoutes.reject, reject),
+  serve(verificationRoutes.revoke, revoke),
 ];

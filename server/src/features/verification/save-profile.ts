@@ -3,6 +3,7 @@ import type {
   ProfileBody,
   profileRoutes,
 } from '@mendshift/contract/clinicians';
+import { withdrawOpenApplications } from '#features/applications/close-work';
 import { setCertifications } from '#features/clinicians/documents';
 import { geocode } from '#features/places/geocode';
 import { transact, type Tx } from '#platform/db/transact';
@@ -24,6 +25,8 @@ const noHome = {
 
 async function leaveDiscipline(tx: Tx, profile: Profile): Promise<void> {
   if (profile.isDisciplineLocked) throw conflict('discipline_locked');
+  // Otherwise she could accept an offer made to her in the former discipline.
+  await withdrawOpenApplications(tx, profile.userId, 'withdrew');
 }
 
 async function saveLicenses(

@@ -234,7 +234,9 @@ test('any account can be found by name, email or license number', async ({
   expect(await found({ search: '070-555' })).toEqual([jose.id]);
   expect(await found({ search: 'j%l' })).toEqual([]);
   const { nextCursor } = await verifier.call(findAccounts, {
-    query: { limit: 2 },
+    query: { search: 'example', limit: 2 },
   });
-  expect(await found({ cursor: nextCursor })).toEqual([newcomer.id]);
+  expect(await found({ search: 'example', cursor: nextCursor })).toEqual([
+    newcomer.id,
+  ]);
 });
