@@ -37,7 +37,18 @@ export function AccountCard({
           <Avatar name={name ?? email} />
         )}
         <Stack gap="none" grow>
-          <Text variant="heading">{name ?? email}</Text>
+          <Row align="flex-start">
+            <Text variant="heading" grow>
+              {name ?? email}
+            </Text>
+            {waited ? (
+              <Text variant="caption" color="quiet">
+                {waited}
+              </Text>
+            ) : (
+              <StatusTag status={account.verification} />
+            )}
+          </Row>
           <Text color="quiet">
             {city ? `${kind} · ${city}, ${state}` : kind}
           </Text>
@@ -47,28 +58,24 @@ export function AccountCard({
             </Text>
           ) : null}
         </Stack>
-        {waited ? (
-          <Text variant="caption" color="quiet">
-            {waited}
-          </Text>
-        ) : null}
       </Row>
-      <Row wrap>
-        {!waited && <StatusTag status={account.verification} />}
-        {request && (
-          <Tag
-            tone={request === 'new' ? 'info' : 'violet'}
-            label={t(`verification.request.${request}`)}
-          />
-        )}
-        {account.hasDuplicateLicense && (
-          <Tag
-            tone="danger"
-            icon="copy"
-            label={t('verification.submission.duplicate')}
-          />
-        )}
-      </Row>
+      {(request ?? account.hasDuplicateLicense) && (
+        <Row wrap>
+          {request && (
+            <Tag
+              tone={request === 'new' ? 'info' : 'violet'}
+              label={t(`verification.request.${request}`)}
+            />
+          )}
+          {account.hasDuplicateLicense && (
+            <Tag
+              tone="danger"
+              icon="copy"
+              label={t('verification.submission.duplicate')}
+            />
+          )}
+        </Row>
+      )}
     </Card>
   );
 }

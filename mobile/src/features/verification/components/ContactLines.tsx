@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Stack } from '@/components/ui/Stack';
+import { StyleSheet, View } from 'react-native';
 import { space, useIsWide } from '@/theme';
 
 /** One under another on a phone, and side by side where there is room. */
 export function ContactLines({ children }: { children: ReactNode }): ReactNode {
+  const isWide = useIsWide();
   return (
-    <Stack gap="sm" style={useIsWide() && styles.flowing}>
-      {children}
-    </Stack>
+    <View style={[styles.lines, isWide && styles.flowing]}>{children}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  flowing: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+  lines: { rowGap: space.sm, columnGap: space.xl },
+  flowing: { flexDirection: 'row', flexWrap: 'wrap' },
 });
