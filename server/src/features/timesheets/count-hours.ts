@@ -1,4 +1,5 @@
 import type { LocalMoment, Problem } from '@mendshift/contract/core';
+import { minuteOfDay, minutesPerDay } from '@mendshift/contract/preferences';
 import { addDays } from '@mendshift/contract/shifts';
 import { isInstant, type ClockedTimes } from '@mendshift/contract/timesheets';
 import { before } from '#platform/clock';
@@ -28,7 +29,6 @@ interface Count {
   worked?: Worked;
 }
 
-const dayInMinutes = 1440;
 const allowedExtraMinutes = 120;
 const believableDriftMinutes = 360;
 
@@ -40,9 +40,6 @@ export function roundToQuarterHour(minutes: number): number {
   return Math.round(minutes / 15) * 15;
 }
 
-const minuteOfDay = (time: string): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
 /** On the date that puts it nearest the scheduled start, so 23:55 can begin a shift set for midnight. */
 function dateClockIn(
   typed: string,
@@ -51,7 +48,7 @@ function dateClockIn(
   if (isInstant(typed)) return localMoment(new Date(typed), timeZone);
   const start = localMoment(startsAt, timeZone);
   const daysEarly =
-    (minuteOfDay(start.time) - minuteOfDay(typed)) / dayInMinutes;
+    (minuteOfDay(start.time) - minuteOfDay(typed)) / minutesPerDay;
   return { date: addDays(start.date, Math.round(daysEarly)), time: typed };
 }
 
@@ -62,7 +59,7 @@ function dateOfClockOut(
   { startsAt, endsAt }: Schedule,
 ): string {
   const minutesIfNextDay =
-    dayInMinutes + minuteOfDay(time) - minuteOfDay(clockIn.time);
+    minutesPerDay + minuteOfDay(time) - minuteOfDay(clockIn.time);
   const isBelievable =
     minutesIfNextDay <=
     minutesBetween(startsAt, endsAt) + believableDriftMinutes;
