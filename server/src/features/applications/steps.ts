@@ -19,6 +19,7 @@ import {
   type Held,
   type LockedApplication,
 } from './locks';
+import { dropOvertaken } from './overtaken';
 import { canTake, type Step } from './rules';
 
 interface Closing {
@@ -118,6 +119,7 @@ export async function closeApplications(
     ],
     because: stale,
   });
+  await dropOvertaken(tx, ids, 'closing');
 }
 
 export function toApplication(row: Selectable<Applications>): Application {

@@ -16,8 +16,8 @@ export const applications: typeof en.applications = {
   offer: {
     title: 'Tienes una oferta',
     subject: 'Oferta de {{facility}}: {{when}}, {{pay}}',
-    deadline: 'Responde antes del {{moment}}.',
-    race: 'El lugar es de quien acepte primero. Responde antes del {{moment}}.',
+    deadline: 'Responde antes del {{moment}}',
+    race: 'El lugar es de quien acepte primero. Responde antes del {{moment}}',
     answer: 'Aceptar o rechazar',
   },
   closed: {
@@ -74,7 +74,7 @@ export const applications: typeof en.applications = {
     applicationStands:
       'Tu postulación sigue en pie. Puedes retirarla si ya no te conviene.',
     offerStands:
-      'Tu oferta sigue en pie con las nuevas condiciones. Responde antes del {{moment}}.',
+      'Tu oferta sigue en pie con las nuevas condiciones. Responde antes del {{moment}}',
     stillBooked: 'Tu reserva sigue en pie y no tienes que hacer nada.',
     mayStepOut:
       'Tu reserva sigue en pie. Si el nuevo horario no te conviene, puedes cancelar sin penalización.',
@@ -135,6 +135,6 @@ export const applications: typeof en.applications = {
     },
     confirmed: '{{name}} confirmó su asistencia',
     late: '{{name}} llegará {{minutes}} min tarde',
-    arrival: 'Llegada estimada: {{time}}.',
+    arrival: 'Llegada estimada: {{time}}',
   },
 };

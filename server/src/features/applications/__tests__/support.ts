@@ -3,6 +3,7 @@ import {
   myShiftsRoutes,
 } from '@mendshift/contract/applications';
 import { notificationRoutes } from '@mendshift/contract/notifications';
+import ICAL from 'ical.js';
 import type { Person, World } from '#test';
 import { aClinician, aFacility } from '#test/scenarios/people';
 
@@ -38,4 +39,27 @@ export async function inboxOf(person: Person) {
 /** Oldest first. */
 export async function eventsOf(person: Person) {
   return (await inboxOf(person)).map(({ event }) => event).reverse();
+}
+
+/** The calendar invitations mailed to her so far, as a calendar app reads them. */
+export function takeInvitations(clinician: Person) {
+  return clinician
+    .takeEmails()
+    .flatMap(({ attachments }) => attachments.slice(0, 1))
+    .map(({ content }) => {
+      const calendar = ICAL.Component.fromString(content.toString());
+      const event = new ICAL.Event(calendar.getAllSubcomponents('vevent')[0]);
+      const starts: string[] = [];
+      const series = event.iterator();
+      for (let next = series.next(); next; next = series.next())
+        starts.push(
+          event.getOccurrenceDetails(next).startDate.toJSDate().toISOString(),
+        );
+      return {
+        uid: event.uid,
+        sequence: event.sequence,
+        method: calendar.getFirstPropertyValue('method'),
+        starts,
+      };
+    });
 }

@@ -12,6 +12,7 @@ import { holdDay } from '../locks';
 import { loadBooking } from '../my-shifts/bookings';
 import { markSeen } from '../my-shifts/mark-seen';
 import { tellFacility } from '../notices';
+import { dropOvertaken } from '../overtaken';
 import { whyNotAhead, whyNotLate } from '../rules';
 
 export const answer: Handler<typeof bookingRoutes.answer> = (
@@ -38,6 +39,7 @@ export const answer: Handler<typeof bookingRoutes.answer> = (
       events: [reminderEvents.bookingUnconfirmed],
       because: 'settled',
     });
+    if (day.answer) await dropOvertaken(tx, [day.applicationId], 'new_plans');
     await markSeen(tx, caller.id, day, tx.now);
 
     const { timeZone } = held.shift;

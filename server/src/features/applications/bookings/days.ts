@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { retract } from '#features/notifications/retract';
 import type { Bookings } from '#platform/db/schema';
 import type { Tx } from '#platform/db/transact';
+import { dropOvertaken } from '../overtaken';
 
 export type DayRow = Selectable<Bookings>;
 
@@ -45,6 +46,11 @@ export async function cancelDays(
     events: ['reminder'],
     because,
   });
+  await dropOvertaken(
+    tx,
+    [...new Set(days.map(({ applicationId }) => applicationId))],
+    'new_plans',
+  );
   return days.sort((one, other) => one.date.localeCompare(other.date));
 }
 

@@ -7,6 +7,7 @@ import type { Handler } from '#platform/http/serve';
 import { dayHoursOf } from '../day-hours';
 import { holdDay } from '../locks';
 import { tellClinician } from '../notices';
+import { dropOvertaken } from '../overtaken';
 import { whyNotNoShow } from '../rules';
 
 export const markNoShow: Handler<typeof bookingRoutes.markNoShow> = (
@@ -63,6 +64,7 @@ export const undoNoShow: Handler<typeof bookingRoutes.undoNoShow> = (
       .set({ status: 'booked' })
       .where('id', '=', day.id)
       .execute();
+    await dropOvertaken(tx, [day.applicationId], 'undoing_no_show');
     await tellClinician(tx, applicationEvents.noShowUndone, held, {
       bookingId: day.id,
       hours: dayHoursOf(day, held.shift.timeZone),

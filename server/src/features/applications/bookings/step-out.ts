@@ -9,6 +9,7 @@ import type {
   Cover,
   Loss,
 } from '#features/notifications/catalogue/applications/facts';
+import { markOpened } from '#features/notifications/mark-opened';
 import { transact, type Tx } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
@@ -35,6 +36,8 @@ async function announceCallOut(
   cover: Cover,
 ): Promise<void> {
   if (!loss) throw conflict('no_days_ahead');
+  const { id, clinicianId } = held.application;
+  await markOpened(tx, clinicianId, [id], tx.now);
   await tellFacility(tx, applicationEvents.calledOut, held, {
     lost: loss.lost,
     note: loss.note,

@@ -7,6 +7,7 @@ import { conflict, forbidden } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { lockApplications, lockClinician, lockShift } from '../locks';
 import { tellFacility } from '../notices';
+import { dropOvertaken } from '../overtaken';
 import { loadApplication, recordSteps } from '../steps';
 import { refuseOverlap } from './refuse-overlap';
 
@@ -50,6 +51,7 @@ export const apply: Handler<typeof applicationRoutes.apply> = (
       .returningAll()
       .executeTakeFirstOrThrow();
     await recordSteps(tx, [row.id]);
+    if (earlier) await dropOvertaken(tx, [row.id], 'applying');
     await tellFacility(
       tx,
       applicationEvents.applicationReceived,

@@ -65,9 +65,12 @@ export async function tellBooked(
     .filter((day) => day.applicationId === application.id)
     .map((day) => day.startsAt.toISOString());
   const [affectsFrom] = starts.sort();
-  const ownRate = toDollars(
-    (await keptDays(tx, application.id)).at(-1)?.rateCents ?? 0,
-  );
+  const lastDay = (await keptDays(tx, application.id))
+    .filter(({ startsAt }) => startsAt > tx.now)
+    .at(-1);
+  if (!lastDay && !affectsFrom) return;
+
+  const ownRate = toDollars(lastDay?.rateCents ?? 0);
   const facts: BookingRevision = {
     ...revision,
     keptRate: ownRate > (shift.hourlyRate ?? 0) ? ownRate : null,

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { postingChangeRoutes } from '@mendshift/contract/applications';
 import {
   briefOf,
+  postingHours,
   type PostingEdit,
   type Shift,
 } from '@mendshift/contract/shifts';
@@ -74,7 +75,13 @@ async function saveEdit(
   if (posting.headcount < shift.filled)
     throw conflict('headcount_below_filled', { filled: shift.filled });
 
-  const days = replanDays(posting, shift.timeZone, tx.now, current);
+  const hasSameHours = isDeepStrictEqual(
+    postingHours.parse(posting),
+    postingHours.parse(shift),
+  );
+  const days = hasSameHours
+    ? current
+    : replanDays(posting, shift.timeZone, tx.now, current);
   await tx
     .updateTable('shifts')
     .set(postingColumns(posting, days))
@@ -97,19 +104,16 @@ async function keepApplicants(
   return applicants.filter((applicant) => !excluded.includes(applicant));
 }
 
-/** Releases anyone who has yet to start and had dropped every day that is left, and returns those with work ahead or behind. */
+/** Releases anyone whom the edit leaves with no day, worked or ahead, and returns the others. */
 async function keepCrew(
   tx: Tx,
   shift: FullShift,
 ): Promise<LockedApplication[]> {
-  if (new Date(shift.start) > tx.now) {
-    for (const application of await crewWho(
-      tx,
-      shift.id,
-      sql`not exists (select from ${daysToWork(tx.now)})`,
-    ))
-      await standDown(tx, { shift, application }, 'released', null);
-  }
+  const hasNoDay = sql`
+    not exists (select from ${daysToWork(tx.now)})
+    and not exists (select from bookings where application_id = a.id and status <> 'cancelled' and starts_at <= ${tx.now})`;
+  for (const application of await crewWho(tx, shift.id, hasNoDay))
+    await standDown(tx, { shift, application }, 'released', null);
   return lockCrew(tx, shift.id);
 }
 
