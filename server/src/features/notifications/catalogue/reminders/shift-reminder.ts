@@ -52,10 +52,7 @@ export const shiftReminder = defineEvent<DayAhead>({
       time: format.clock(hours),
       facility: day.facilityName,
     };
-    const contact = [
-      addressLine(day),
-      ...(day.facilityPhone ? [format.phone(day.facilityPhone)] : []),
-    ];
+    const phone = day.facilityPhone ? [format.phone(day.facilityPhone)] : [];
     const pay = payOf(day, reader);
     const confirm = {
       label: t('reminders.shift.confirm'),
@@ -64,8 +61,10 @@ export const shiftReminder = defineEvent<DayAhead>({
     return {
       title: t('reminders.shift.title', values),
       body: [
-        `${day.facilityName} · ${format.when(hours)} · ${pay}`,
-        contact.join(' · '),
+        day.facilityName,
+        format.when(hours),
+        addressLine(day),
+        [...phone, pay].join(' · '),
         day.arrivalNotes,
       ]
         .filter(Boolean)
@@ -79,7 +78,7 @@ export const shiftReminder = defineEvent<DayAhead>({
       card: {
         title: shiftTitle(day, reader),
         when: [format.longDay(hours.date), format.hours(hours)],
-        where: [day.facilityName, ...contact],
+        where: [day.facilityName, addressLine(day), ...phone],
         pay,
       },
       sections: [
