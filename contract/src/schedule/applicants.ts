@@ -13,7 +13,9 @@ import {
 import { shift } from '../shifts';
 import { dayHours } from './entries';
 
+/** A day is `booked` until she is asked to confirm it, and `unconfirmed` from then until she answers. */
 const attendances = [
+  'booked',
   'unconfirmed',
   'confirmed',
   'late',

@@ -48,6 +48,8 @@ const scheduleEntry = z.object({
   ),
   /** Applied, shortlisted or offered. */
   applicantCount: z.number(),
+  /** Days dropped from a contract and not yet posted again. */
+  daysToCover: z.number(),
 });
 export type ScheduleEntry = z.infer<typeof scheduleEntry>;
 

@@ -68,7 +68,8 @@ export const applicants = {
     account_deleted: 'Account deleted',
   },
   attendance: {
-    unconfirmed: 'Not confirmed',
+    booked: 'Booked',
+    unconfirmed: 'Unconfirmed',
     confirmed: 'Confirmed',
     late: '{{minutes}} min late',
     completed: 'Completed',

@@ -47,6 +47,8 @@ export const schedule = {
     postOn: 'Post a shift on {{day}}',
   },
   urgent: 'Urgent',
+  daysToCover_one: '{{count}} day needs cover',
+  daysToCover_other: '{{count}} days need cover',
   coverage: {
     short: 'Needs cover',
     reposted: 'Reposted',

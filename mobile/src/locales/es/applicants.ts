@@ -71,6 +71,7 @@ export const applicants: typeof en = {
     account_deleted: 'Cuenta eliminada',
   },
   attendance: {
+    booked: 'Reservado',
     unconfirmed: 'Sin confirmar',
     confirmed: 'Confirmó',
     late: '{{minutes}} min tarde',

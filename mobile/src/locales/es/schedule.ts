@@ -49,6 +49,8 @@ export const schedule: typeof en = {
     postOn: 'Publicar un turno el {{day}}',
   },
   urgent: 'Urgente',
+  daysToCover_one: 'Falta cubrir {{count}} día',
+  daysToCover_other: 'Falta cubrir {{count}} días',
   coverage: {
     short: 'Falta cubrir',
     reposted: 'Republicado',
@@ -83,7 +85,7 @@ export const schedule: typeof en = {
       label: 'Partes de esta publicación',
       applicants: 'Candidatos',
       booked: 'Reservas',
-      timesheets: 'Hojas de horas',
+      timesheets: 'Horas',
     },
     showDetails: 'Detalles',
     hideDetails: 'Ocultar detalles',

@@ -8,14 +8,16 @@ interface Stretch {
   repostedPlaces: number;
 }
 
-/** How well one working day is staffed. A day that was worked stays so when the rest is cancelled. */
+/** How well one working day is staffed. */
 export function dayCoverage(
   shift: Shift,
   day: Stretch,
   booked: number,
   now: Date,
 ): Coverage {
-  if (shift.status === 'cancelled' && booked === 0) return 'cancelled';
+  // Cancelling is a posting's last change, and it spares the days that had started.
+  if (shift.status === 'cancelled' && day.startsAt > new Date(shift.updatedAt))
+    return 'cancelled';
   const isReposted = booked + day.repostedPlaces >= shift.headcount;
   if (day.startsAt <= now) {
     if (booked === 0) return isReposted ? 'reposted' : 'unfilled';

@@ -1,17 +1,23 @@
 import type { ScheduleEntry } from '@mendshift/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
+import { canRepostDay } from '#features/applications/gaps';
 
-export type EntryColumns = Pick<ScheduleEntry, 'crew' | 'applicantCount'> & {
+export type EntryColumns = Pick<
+  ScheduleEntry,
+  'crew' | 'applicantCount' | 'daysToCover'
+> & {
   shiftId: string;
 };
 
 /** Who is on `shifts as s`, going by the first of each person's `bookings as b` that meets a condition. */
 export function entryColumns(
   bookingCounts: RawBuilder<unknown>,
+  now: Date,
 ): RawBuilder<unknown> {
   return sql`
     s.id as shift_id,
     (select count(*) from applications where shift_id = s.id and status in ('applied', 'shortlisted', 'offered')) as applicant_count,
+    (select count(distinct b.date) from bookings as b where b.shift_id = s.id and ${bookingCounts} and ${canRepostDay(now)}) as days_to_cover,
     (select coalesce(json_agg(member order by member.name), '[]') from (
       select distinct on (b.application_id) b.application_id, c.name, b.answer
       from bookings as b join clinicians as c on c.id = b.clinician_id
@@ -22,7 +28,7 @@ export function entryColumns(
 
 /** The same for a whole posting: those with a day still to work, or once it is over, all who worked it. */
 export function postingEntryColumns(now: Date): RawBuilder<unknown> {
-  return entryColumns(sql`(b.ends_at > ${now} or s.ends_at <= ${now})`);
+  return entryColumns(sql`(b.ends_at > ${now} or s.ends_at <= ${now})`, now);
 }
 
 /** The places of `shift_days as d` that have passed to another posting. */

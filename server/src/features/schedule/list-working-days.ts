@@ -19,11 +19,12 @@ const sortKey = z.tuple([localDate, z.iso.datetime(), id]);
 export const listWorkingDays: Handler<
   typeof scheduleRoutes.listWorkingDays
 > = async ({ query, caller }, { db, clock }) => {
+  const now = clock.now();
   const after = readCursor(query.cursor, sortKey);
   const { rows } = await sql<
     EntryColumns & WorkingDay & { repostedPlaces: number }
   >`
-    select d.date, d.starts_at, d.ends_at, ${repostedPlaces} as reposted_places, ${entryColumns(sql`b.date = d.date`)}
+    select d.date, d.starts_at, d.ends_at, ${repostedPlaces} as reposted_places, ${entryColumns(sql`b.date = d.date`, now)}
     from shift_days as d join shifts as s on s.id = d.shift_id
     where d.facility_id = ${caller.facilityId} and d.date between ${query.from} and ${query.to}
       ${after ? sql`and (d.date, d.starts_at, d.shift_id) > (${sql.join(after)})` : sql``}
@@ -40,7 +41,7 @@ export const listWorkingDays: Handler<
     items: days.map((day) => ({
       ...day,
       day: dayHoursOf(day, day.shift.timeZone),
-      coverage: dayCoverage(day.shift, day, day.crew.length, clock.now()),
+      coverage: dayCoverage(day.shift, day, day.crew.length, now),
     })),
     nextCursor,
   };

@@ -2,7 +2,7 @@ import type { Attendance, RosterDay } from '@mendshift/contract/schedule';
 import type { Selectable } from 'kysely';
 import { dayHoursOf } from '#features/applications/day-hours';
 import { canRepostDay } from '#features/applications/gaps';
-import { whyNotNoShow } from '#features/applications/rules';
+import { isNear, whyNotNoShow } from '#features/applications/rules';
 import type { Db } from '#platform/db/connect';
 import type { Bookings, TimesheetStatus } from '#platform/db/schema';
 
@@ -32,7 +32,8 @@ function attendanceOf(day: RosterRow, now: Date): Attendance {
   if (day.status === 'no_show') return 'no_show';
   if (day.status === 'cancelled')
     return day.closedReason === 'called_out' ? 'called_out' : 'cancelled';
-  return day.endsAt <= now ? 'completed' : (day.answer ?? 'unconfirmed');
+  if (day.endsAt <= now) return 'completed';
+  return day.answer ?? (isNear(day, now) ? 'unconfirmed' : 'booked');
 }
 
 function actionFor(day: RosterRow, now: Date): RosterDay['action'] {

@@ -41,7 +41,7 @@ export const summarizeSchedule: Handler<
         join shifts as s on s.id = d.shift_id,
         lateral (select count(*) as size from bookings where shift_id = d.shift_id and date = d.date and status = 'booked') as crew
         where d.facility_id = ${id} and d.date between ${monday} and ${addDays(monday, 6)}
-          and (s.status <> 'cancelled' or crew.size > 0)) as week,
+          and (s.status <> 'cancelled' or d.starts_at <= s.updated_at)) as week,
       array(select distinct d.date::text
         from shift_days as d join shifts as s on s.id = d.shift_id
         where d.facility_id = ${id} and d.date >= ${today} and d.date < ${addDays(today, summaryDays)} and s.status <> 'cancelled'

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { nextDayOf } from '../helpers/days';
 import { useApplicantActions } from '../useApplicantActions';
@@ -25,12 +26,12 @@ export function ApplicantCard({
   const actions = useApplicantActions(applicant);
   const { clinician, note, days } = applicant;
 
-  // A contract's earlier days are on her profile.
+  // A contract's past days that went as planned are left to her profile.
   const nextDay = nextDayOf(applicant);
   const pressingDays = days.filter(
     (day) =>
       day.action &&
-      (days.length === 1 || day === nextDay || day.action === 'repost'),
+      (days.length === 1 || day === nextDay || day.action !== 'mark_no_show'),
   );
   const Day = days.length === 1 ? DayButton : RosterDayRow;
   const footer = (hasDecisionRow(applicant) || pressingDays.length > 0) && (
@@ -38,6 +39,9 @@ export function ApplicantCard({
       {pressingDays.map((day) => (
         <Day key={day.bookingId} day={day} actions={actions} />
       ))}
+      {days.length > 1 &&
+        pressingDays.length > 0 &&
+        hasDecisionRow(applicant) && <Divider />}
       {hasDecisionRow(applicant) && (
         <DecisionRow applicant={applicant} actions={actions} size="small" />
       )}

@@ -53,7 +53,7 @@ export function ApplicantFacts({
       {closedReason && (
         <InfoRow icon="info">{t(`applicants.closed.${closedReason}`)}</InfoRow>
       )}
-      {nextDay && (
+      {nextDay && !nextDay.action && (
         <InfoRow icon="calendar">
           {t('applicants.nextDay', { day: format.day(nextDay.date) })}
         </InfoRow>

@@ -6,7 +6,8 @@ import { Tag } from '@/components/ui/Tag';
 import type { Tone } from '@/theme';
 
 const looks: Record<Attendance, { tone: Tone; icon: IconName }> = {
-  unconfirmed: { tone: 'info', icon: 'bell' },
+  booked: { tone: 'info', icon: 'calendar' },
+  unconfirmed: { tone: 'warning', icon: 'bell' },
   confirmed: { tone: 'success', icon: 'check' },
   late: { tone: 'warning', icon: 'clock' },
   completed: { tone: 'neutral', icon: 'check' },

@@ -2,16 +2,18 @@ import type { RosterDay } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
+import { Divider } from '@/components/ui/Divider';
+import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { ApplicantActions } from '../useApplicantActions';
 import { AttendanceTag } from './AttendanceTag';
 
-const looks = {
-  mark_no_show: { variant: 'danger', icon: 'user-x' },
-  undo_no_show: { variant: 'secondary', icon: 'rotate-ccw' },
-  repost: { variant: 'primary', icon: 'zap' },
+const variants = {
+  mark_no_show: 'danger',
+  undo_no_show: 'secondary',
+  repost: 'primary',
 } as const;
 
 interface RosterDayProps {
@@ -25,26 +27,34 @@ export function DayButton({ day, actions }: RosterDayProps): ReactNode {
   if (!action) return null;
   return (
     <Button
-      {...looks[action]}
+      variant={variants[action]}
       size="small"
       label={t(`applicants.${action}.action`)}
       loading={actions.pending === day.bookingId}
       onPress={() => void actions.onDay[action](day)}
-      grow
     />
   );
 }
 
 export function RosterDayRow({ day, actions }: RosterDayProps): ReactNode {
   const format = useFormat();
+  const tag = <AttendanceTag day={day} />;
+
   return (
-    <Stack gap="xs" role="group" aria-label={format.day(day.date)}>
-      <ListRow
-        title={format.day(day.date)}
-        subtitle={format.hours(day)}
-        trailing={<AttendanceTag day={day} />}
-      />
-      <DayButton day={day} actions={actions} />
-    </Stack>
+    <>
+      <Divider />
+      <Row role="group" aria-label={format.day(day.date)}>
+        <Stack gap="xs" grow>
+          <Row wrap>
+            <Text variant="label">{format.day(day.date)}</Text>
+            {day.action && tag}
+          </Row>
+          <Text variant="caption" color="quiet">
+            {format.hours(day)}
+          </Text>
+        </Stack>
+        {day.action ? <DayButton day={day} actions={actions} /> : tag}
+      </Row>
+    </>
   );
 }

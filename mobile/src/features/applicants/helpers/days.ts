@@ -4,7 +4,12 @@ import type {
   RosterDay,
 } from '@mendshift/contract/schedule';
 
-const stillToWork: Attendance[] = ['unconfirmed', 'confirmed', 'late'];
+const stillToWork: Attendance[] = [
+  'booked',
+  'unconfirmed',
+  'confirmed',
+  'late',
+];
 
 export function nextDayOf({ days }: Applicant): RosterDay | undefined {
   return days.find((day) => stillToWork.includes(day.attendance));

@@ -74,7 +74,7 @@ export function PostingFields({
         timeZone={timeZone}
         hasStarted={edited?.hasStarted ?? false}
       />
-      <PayFields form={form} filled={edited?.shift.filled ?? 0} />
+      <PayFields form={{ field, values }} filled={edited?.shift.filled ?? 0} />
       {days && <DaysSummary preview={days} values={values} />}
       <SwitchRow
         {...field('urgent')}

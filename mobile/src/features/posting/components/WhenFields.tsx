@@ -2,17 +2,16 @@ import { specialties } from '@mendshift/contract/core';
 import { endsNextDay } from '@mendshift/contract/shifts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips } from '@/components/ui/Chips';
+import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { Row } from '@/components/ui/Row';
 import { SelectField } from '@/components/ui/SelectField';
 import { TimeField } from '@/components/ui/TimeField';
 import { deviceZone } from '@/constants/device';
-import { weekOrder } from '@/features/matching/helpers/weekdays';
 import { BreakField } from '@/features/timesheets/components/BreakField';
 import type { Form } from '@/hooks/useForm';
-import { useFormat } from '@/hooks/useFormat';
 import type { PostingValues } from '../helpers/postingValues';
+import { WeekdaysField } from './WeekdaysField';
 
 interface WhenFieldsProps {
   form: Pick<Form<PostingValues>, 'field' | 'values'>;
@@ -28,7 +27,6 @@ export function WhenFields({
   hasStarted,
 }: WhenFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const isContract = values.type === 'short_term';
   const firstDay = (
     <DateField
@@ -45,16 +43,18 @@ export function WhenFields({
 
   return (
     <>
-      <Row equal>
-        <SelectField
-          {...field('specialty')}
-          label={t('posting.fields.specialty')}
-          options={specialties.map((value) => ({
-            value,
-            label: t(`specialties.${value}`),
-          }))}
-        />
-        {!isContract && firstDay}
+      <Row align="flex-start" wrap>
+        <View style={styles.halfOrWhole}>
+          <SelectField
+            {...field('specialty')}
+            label={t('posting.fields.specialty')}
+            options={specialties.map((value) => ({
+              value,
+              label: t(`specialties.${value}`),
+            }))}
+          />
+        </View>
+        {!isContract && <View style={styles.halfOrWhole}>{firstDay}</View>}
       </Row>
       {isContract && (
         <Row equal>
@@ -67,16 +67,11 @@ export function WhenFields({
         </Row>
       )}
       {values.type !== 'per_diem' && (
-        <Chips
+        <WeekdaysField
           {...field('weekdays')}
-          multiple
           label={t(
             isContract ? 'posting.fields.weekdays' : 'posting.fields.usualWeek',
           )}
-          options={weekOrder.map((value) => ({
-            value,
-            label: format.weekday(value),
-          }))}
         />
       )}
       <Row equal>
@@ -102,3 +97,8 @@ export function WhenFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long specialty takes the whole line, so that it isn't cut short.
+  halfOrWhole: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});

@@ -13,6 +13,7 @@ export const posting: PostingDetail = {
   coverage: 'open',
   crew: [{ applicationId: anId(200), name: 'Dana Whitfield', answer: null }],
   applicantCount: 1,
+  daysToCover: 0,
   arrivalNotes: 'Park in lot B.',
   hasStarted: false,
   funnel: { alerted: 64, opened: 'few', applied: 2 },

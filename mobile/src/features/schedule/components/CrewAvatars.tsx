@@ -5,20 +5,16 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { entryTone, isSettled, type Staffing } from '../helpers/entries';
 
-interface CrewAvatarsProps {
-  entry: Staffing;
-  /** How many circles there is room for. */
-  room: number;
-}
+const mostCircles = 4;
 
 /** A circle for each place: initials where it is booked, and an outline where it is still to fill. */
-export function CrewAvatars({ entry, room }: CrewAvatarsProps): ReactNode {
+export function CrewAvatars({ entry }: { entry: Staffing }): ReactNode {
   const { t } = useTranslation();
   const { crew, shift } = entry;
   const places = isSettled(entry)
     ? crew.length
     : Math.max(shift.headcount, crew.length);
-  const shown = places > room ? room - 1 : places;
+  const shown = places > mostCircles ? mostCircles - 1 : places;
   const names = crew.map(({ name }) => name).join(', ');
   if (places === 0) return null;
 

@@ -1,7 +1,7 @@
 import type { PostingDetail } from '@mendshift/contract/schedule';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -10,12 +10,17 @@ import { typeScale } from '@/theme';
 
 const steps = ['alerted', 'opened', 'applied', 'booked'] as const;
 
+// In a narrower window the four steps fit only with smaller figures and no arrows.
+const roomyFrom = 375;
+
 export function Funnel({
   posting: { funnel, shift },
 }: {
   posting: PostingDetail;
 }): ReactNode {
   const { t } = useTranslation();
+  const isRoomy = useWindowDimensions().width >= roomyFrom;
+  const size = isRoomy ? 'title' : 'heading';
   const figures = {
     ...funnel,
     booked: t('schedule.ofTotal', {
@@ -26,7 +31,7 @@ export function Funnel({
 
   return (
     <Card>
-      <Row gap="none">
+      <Row gap="none" wrap>
         {steps.map((step, index) => {
           const isFew = figures[step] === 'few';
           const figure = isFew
@@ -35,7 +40,7 @@ export function Funnel({
           const label = t(`schedule.posting.funnel.${step}`);
           return (
             <Fragment key={step}>
-              {index > 0 && (
+              {index > 0 && isRoomy && (
                 <Icon name="chevron-right" size={14} color="placeholder" />
               )}
               <View
@@ -45,7 +50,7 @@ export function Funnel({
                 style={styles.step}
               >
                 <Text
-                  variant={isFew ? 'caption' : 'title'}
+                  variant={isFew ? 'caption' : size}
                   weight="bold"
                   color="link"
                   align="center"
@@ -66,6 +71,6 @@ export function Funnel({
 }
 
 const styles = StyleSheet.create({
-  step: { flexGrow: 1, flexShrink: 1 },
+  step: { flexGrow: 1 },
   figure: { lineHeight: typeScale.title.lineHeight },
 });

@@ -35,7 +35,7 @@ export function PostingSummary({
         <InfoRow icon="repeat">{`${words.type(shift)} · ${words.weekdays(shift)}`}</InfoRow>
       )}
       <Row>
-        <InfoRow icon="dollar-sign" grow>
+        <InfoRow icon="credit-card" grow>
           {words.pay(shift)}
         </InfoRow>
         <Link

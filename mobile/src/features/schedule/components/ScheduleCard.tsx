@@ -21,7 +21,7 @@ export function ScheduleCard({ entry, ...card }: ScheduleCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
-  const { shift, day, crew } = entry;
+  const { shift, day, crew, daysToCover } = entry;
   const note = entryNote(entry, t);
 
   return (
@@ -36,12 +36,17 @@ export function ScheduleCard({ entry, ...card }: ScheduleCardProps): ReactNode {
       {shift.type === 'short_term' && (
         <InfoRow icon="repeat">{`${words.type(shift)} · ${format.dateRange(shift.date, shift.endDate)}`}</InfoRow>
       )}
+      {!day && daysToCover > 0 && (
+        <InfoRow icon="alert-triangle" color="warning">
+          {t('schedule.daysToCover', { count: daysToCover })}
+        </InfoRow>
+      )}
       {shift.type === 'full_time' && (
         <InfoRow icon="briefcase">{`${words.type(shift)} · ${words.weekdays(shift)}`}</InfoRow>
       )}
       {(crew.length > 0 || !isSettled(entry)) && (
         <Row justify="space-between">
-          <CrewAvatars entry={entry} room={4} />
+          <CrewAvatars entry={entry} />
           {note && (
             <Text variant="label" color={note.ink} align="right">
               {note.text}

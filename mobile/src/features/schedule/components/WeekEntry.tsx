@@ -11,7 +11,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { radius, space, useTheme } from '@/theme';
 import { entryNote, entryTone } from '../helpers/entries';
 import { CoverageTags } from './CoverageTags';
-import { CrewAvatars } from './CrewAvatars';
 
 interface WeekEntryProps {
   entry: ScheduleEntry;
@@ -32,7 +31,7 @@ export function WeekEntry({ entry, onPress }: WeekEntryProps): ReactNode {
         style={[styles.entry, { backgroundColor: fill, borderColor: border }]}
       >
         <Stack gap="none">
-          <Text weight="bold" numberOfLines={2}>
+          <Text variant="caption" weight="bold">
             {t(`specialties.${entry.shift.specialty}`)}
           </Text>
           <Text variant="caption" color="quiet">
@@ -40,9 +39,13 @@ export function WeekEntry({ entry, onPress }: WeekEntryProps): ReactNode {
           </Text>
         </Stack>
         <Row gap="xs" wrap>
-          {entry.crew.length > 0 && <CrewAvatars entry={entry} room={2} />}
           <CoverageTags entry={entry} />
         </Row>
+        {entry.crew.length > 0 && (
+          <Text variant="caption" numberOfLines={3}>
+            {entry.crew.map(({ name }) => name).join(', ')}
+          </Text>
+        )}
         {note && (
           <Text variant="caption" weight="medium" color={note.ink}>
             {note.text}

@@ -139,7 +139,7 @@ function DayHeading({ date, today, onPost }: DayHeadingProps): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scroller: { width: '100%', minWidth: 940 },
+  scroller: { width: '100%', minWidth: 910 },
   table: {
     flex: 1,
     borderRadius: radius.card,

@@ -199,11 +199,15 @@ test('the facility sees who has confirmed, and who has not seen a new time', asy
   await profile();
   expect(await profile()).toMatchObject({
     changeUnseen: true,
-    days: [{ attendance: 'unconfirmed', startTime: '10:00' }],
+    days: [{ attendance: 'booked', startTime: '10:00' }],
   });
 
   await dana.call(myShiftsRoutes.getMyApplication, { params: application });
-  expect(await profile()).toMatchObject({ changeUnseen: false });
+  await world.moveTo('2027-02-09T15:00:00Z');
+  expect(await profile()).toMatchObject({
+    changeUnseen: false,
+    days: [{ attendance: 'unconfirmed' }],
+  });
 });
 
 test('a no-show can be marked from 15 minutes after the start, and undone', async ({

@@ -95,7 +95,12 @@ test('each day of a contract shows how it is staffed, and a dropped day is count
     'short',
   ]);
 
+  const posting = () =>
+    facility.call(scheduleRoutes.getPosting, { params: shift });
+  expect(await posting()).toMatchObject({ coverage: 'filled', daysToCover: 1 });
+
   await facility.call(postingChangeRoutes.repostDay, { params: thursday });
+  expect(await posting()).toMatchObject({ daysToCover: 0 });
   await world.moveTo('2027-02-03T15:00:00Z');
   expect(await coverageByDay(facility, shift.id)).toEqual([
     'completed',
