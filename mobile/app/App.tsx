@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Notices } from '@/components/shell/Notices';
+import { GestureRoot } from '@/components/ui/GestureRoot';
 import { KitProvider } from '@/components/ui/KitProvider';
 import type { AppStore } from '@/redux/store';
 import { ServicesContext, type Services } from '@/services/context';
@@ -18,14 +18,14 @@ export function App({ store, services }: AppProps): ReactNode {
   return (
     <Provider store={store}>
       <ServicesContext value={services}>
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider>
             <StatusBar />
             <KitProvider notices={<Notices />}>
               <Navigation />
             </KitProvider>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </ServicesContext>
     </Provider>
   );

@@ -3,13 +3,13 @@ import {
   createListenerMiddleware,
   isRejectedWithValue,
 } from '@reduxjs/toolkit';
-import { toast } from 'sonner-native';
 import { signedOut } from '@/features/auth/sessionSlice';
 import { i18n } from '@/locales';
 import { api, toApiError } from '@/services/api';
 import { offerRetry } from '@/services/feedback';
 import { forgetSavedFiles } from '@/services/saveFile';
 import { sessionToken } from '@/services/sessionToken';
+import { toast } from '@/services/toast';
 import type { RootState } from './reducer';
 
 export const listeners = createListenerMiddleware<RootState>();

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 import { Notice, type NoticeContent } from '@/components/shell/Notice';
+import { toast } from './toast';
 
 /** A notice replaces any with the same `id`, so ten failed requests show one toast. */
 export function showNotice(content: NoticeContent, id = content.title): void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from './GestureRoot';
 import { IsOnTint } from './tint';
 import { TopLayerOutlet } from './TopLayer';
 
@@ -20,16 +20,22 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureRoot>
         <IsOnTint value={false}>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <View style={styles.fill}>{children}</View>
+            {/* Takes the first focus. A browser would scroll to a button that is still sliding in. */}
+            <View tabIndex={-1} style={[styles.fill, styles.unmarked]}>
+              {children}
+            </View>
           </KeyboardAvoidingView>
           <TopLayerOutlet />
         </IsOnTint>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unmarked: { outlineStyle: 'solid', outlineWidth: 0 },
+});

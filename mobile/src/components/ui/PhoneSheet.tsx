@@ -1,0 +1,1 @@
+export { RisingSheet as PhoneSheet } from './RisingSheet';
