@@ -1,5 +1,7 @@
-import type * as en from '../en/chat';
+export const refusals = {
+  chat_account_gone: 'Esta cuenta se eliminó y ya no recibe mensajes.',
+  chat_needs_verification:
+    'Podrás enviar mensajes cuando tu cuenta esté verificada.',
+};
 
-export const refusals: typeof en.refusals = {};
-
-export const problems: typeof en.problems = {};
+export const problems = {};

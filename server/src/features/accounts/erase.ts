@@ -19,7 +19,10 @@ export async function eraseClinician(tx: Tx, id: string): Promise<void> {
     .execute();
   await tx
     .updateTable('applications')
-    .set({ note: null })
+    .set({
+      note: null,
+      closingNote: sql`case when closed_reason <> 'called_out' then closing_note end`,
+    })
     .where('clinicianId', '=', id)
     .execute();
   await tx
@@ -53,6 +56,16 @@ export async function eraseFacility(tx: Tx, id: string): Promise<void> {
     .set({ phone: null, verification: 'draft', rejectReason: null })
     .where('id', '=', id)
     .execute();
+  await sql`
+    update events e set data = jsonb_set(data, '{calendar}', (data -> 'calendar') || '{"phone": null, "arrivalNotes": ""}')
+    from (
+      select id from applications where facility_id = ${id}
+      union all
+      select id from bookings where facility_id = ${id}
+    ) subject
+    where e.ref_id = subject.id and jsonb_typeof(data -> 'calendar') = 'object'`.execute(
+    tx,
+  );
   await sql`delete from facilities where id = ${id} and not exists (select from shifts where facility_id = ${id})`.execute(
     tx,
   );

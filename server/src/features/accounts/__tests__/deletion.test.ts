@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '#test';
 import type { Person } from '#test/person';
+import { aThread, say } from '#test/scenarios/chat';
 import { aClinician, aFacility } from '#test/scenarios/people';
 import { postShift } from '#test/scenarios/postings';
 import {
@@ -45,22 +46,6 @@ async function applyToNewShift(facility: Person, clinician: Person) {
     { note: 'A private note' },
   );
   return `/applications/${body.id}`;
-}
-
-async function storeMessage(
-  { world, user }: Person,
-  clinician: Person,
-  body: string,
-) {
-  await sql`
-    with thread as (
-      insert into threads (facility_id, clinician_id, last_number, last_message_at)
-      values (${user.facilityId}, ${clinician.id}, 1, ${world.now}) returning id
-    )
-    insert into messages (thread_id, number, sender_id, client_id, body, sent_at)
-    select id, 1, ${clinician.id}, 'first', ${body}, ${world.now} from thread`.execute(
-    world.db,
-  );
 }
 
 test('a booking holds both sides until it ends, and its timesheet holds the facility', async ({
@@ -109,7 +94,7 @@ test('a clinician leaves only her name on her work, and an unsigned review', asy
     comment: 'A kind team',
   });
   const application = await applyToNewShift(facility, dana);
-  await storeMessage(facility, dana, 'A private message');
+  await say(dana, await aThread(facility, dana), 'A private message');
   const personal = [
     dana.email,
     '5550177',
