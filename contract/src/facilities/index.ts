@@ -23,7 +23,6 @@ export const facilityCard = z.object({
   ratingAvg: z.number().nullable(),
   ratingCount: z.number(),
 });
-export type FacilityCard = z.infer<typeof facilityCard>;
 
 /** What its owner and verifiers see. */
 export const facility = facilityCard.extend({

@@ -70,7 +70,7 @@ export async function deleteLicenses(
     await tx
       .deleteFrom('licenses as l')
       .where('id', '=', id)
-      .where(({ not }) => not(isInUse(tx.now)))
+      .where((eb) => eb.not(isInUse(tx.now)))
       .returning('id')
       .executeTakeFirstOrThrow(() => conflict('license_in_use'));
   await deleteLooseFiles(

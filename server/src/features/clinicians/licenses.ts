@@ -44,9 +44,10 @@ export async function loadLicenses(
       'l.status',
       'l.rejectReason',
     ])
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       jsonArrayFrom(
-        selectFrom('licenseFiles')
+        eb
+          .selectFrom('licenseFiles')
           .innerJoin('files', 'files.id', 'licenseFiles.fileId')
           .select(fileRefColumns)
           .whereRef('licenseFiles.licenseId', '=', 'l.id')

@@ -27,12 +27,13 @@ export async function loadProfile(
       'c.verification',
       'c.rejectReason',
     ])
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       sql<Address | null>`case when zip is not null then
         json_build_object('street', street, 'city', city, 'state', state, 'zip', zip)
       end`.as('address'),
       jsonArrayFrom(
-        selectFrom('certifications')
+        eb
+          .selectFrom('certifications')
           .innerJoin('files', 'files.id', 'certifications.fileId')
           .select(fileRefColumns)
           .whereRef('certifications.clinicianId', '=', 'c.id')

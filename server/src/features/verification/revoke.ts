@@ -19,7 +19,6 @@ export const revoke = decide(
     });
     if (facility) await cancelFacilityPostings(tx, facility.id);
     if (profile) {
-      // First, so that the places she leaves are not offered to her again.
       await tx
         .updateTable('licenses')
         .set({ status: 'rejected', rejectReason: reason })

@@ -29,7 +29,7 @@ export const saveFacility: Handler<typeof facilityRoutes.saveFacility> = async (
       .onConflict((row) =>
         row
           .column('ownerId')
-          .doUpdateSet(({ ref }) => ({ name: ref('facilities.name') })),
+          .doUpdateSet((eb) => ({ name: eb.ref('facilities.name') })),
       )
       .execute();
     const before = await loadFacility(tx, ownerId, tx.now);

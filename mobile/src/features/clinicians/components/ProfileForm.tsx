@@ -23,8 +23,8 @@ function reviewedChange(
   profile: Profile,
   values: ProfileInput,
 ): 'newDiscipline' | 'newName' | undefined {
-  if (profile.verification !== 'verified') return undefined;
   if (values.discipline !== profile.discipline) return 'newDiscipline';
+  if (profile.verification !== 'verified') return undefined;
   return values.name.trim() === profile.name ? undefined : 'newName';
 }
 
