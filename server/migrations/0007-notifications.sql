@@ -48,8 +48,8 @@ comment on column events.retracted_because is '@type StaleReason | null from not
 -- The inbox.
 create table notifications (
   id bigint generated always as identity primary key,
-  event_id bigint not null references events on delete cascade,
-  user_id uuid not null references users on delete cascade,
+  event_id bigint not null,
+  user_id uuid not null,
   created_at timestamptz not null,
   read_at timestamptz,
   unique (event_id, user_id)
@@ -77,14 +77,19 @@ create index on deliveries (channel, priority, due_at, notification_id) where du
 create index on deliveries (user_id) where held and due_at is not null;
 comment on column deliveries.status is '@type DeliveryStatus from notifications';
 
--- In place of a foreign key, which would check each row of a fan-out against one written by the same statement.
-create function delete_deliveries() returns trigger language plpgsql as $$
+-- These stand in for foreign keys, whose checks took a quarter of a fan-out's time and could find nothing:
+-- the one statement that writes these rows also writes their event and locks their users.
+create function delete_dependents() returns trigger language plpgsql as $$
 begin
-  delete from deliveries where notification_id = any (array(select id from deleted));
+  execute format('delete from %I where %I = any (array(select id from deleted))', tg_argv[0], tg_argv[1]);
   return null;
 end $$;
-create trigger delete_deliveries after delete on notifications
-  referencing old table as deleted for each statement execute function delete_deliveries();
+create trigger delete_inbox after delete on users referencing old table as deleted
+  for each statement execute function delete_dependents('notifications', 'user_id');
+create trigger delete_inbox_rows after delete on events referencing old table as deleted
+  for each statement execute function delete_dependents('notifications', 'event_id');
+create trigger delete_deliveries after delete on notifications referencing old table as deleted
+  for each statement execute function delete_dependents('deliveries', 'notification_id');
 
 -- How many alerts of one kind a person has had in the ten minutes that began with the first.
 create table alert_bursts (
