@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { MessageButton } from '@/features/chat/components/MessageButton';
 import { useShiftWords } from '@/features/shifts/useShiftWords';
 import { useGo } from '@/hooks/useGo';
 import { useGetApplicantQuery } from '../api';
@@ -70,6 +71,10 @@ function Profile({ profile, onRefresh }: ProfileProps): ReactNode {
             />
           </Row>
         </Stack>
+        {!hasDecisionRow(profile) &&
+          profile.closedReason !== 'account_deleted' && (
+            <MessageButton shiftId={shift.id} clinicianId={clinician.id} />
+          )}
       </Row>
       <Card>
         <ListRow

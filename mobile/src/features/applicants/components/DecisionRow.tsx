@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { MessageButton } from '@/features/chat/components/MessageButton';
 import { useFormat } from '@/hooks/useFormat';
 import { showError } from '@/services/feedback';
 import type { ApplicantActions } from '../useApplicantActions';
@@ -26,7 +27,7 @@ interface DecisionRowProps {
 }
 
 export function DecisionRow({
-  applicant: { can, clinician },
+  applicant: { can, clinician, shift },
   actions,
   size,
 }: DecisionRowProps): ReactNode {
@@ -36,6 +37,11 @@ export function DecisionRow({
 
   return (
     <Row wrap>
+      <MessageButton
+        shiftId={shift.id}
+        clinicianId={clinician.id}
+        size={size}
+      />
       {phone && (
         <Button
           variant="secondary"

@@ -60,12 +60,10 @@ const inset = 2;
 const useStyles = makeStyles(({ colors }) => ({
   week: {
     flexDirection: 'row',
-    justifyContent: 'center',
     marginHorizontal: -inset,
   },
   target: {
     flex: 1,
-    minWidth: touchTarget,
     minHeight: touchTarget,
     paddingHorizontal: inset,
     paddingVertical: space.xs,
