@@ -13,6 +13,8 @@ create table applications (
   shift_id uuid not null references shifts,
   facility_id uuid not null references facilities,
   clinician_id uuid not null references clinicians,
+  -- Copied from the posting, which keeps its type, so that her lists need no join to choose their rows.
+  is_full_time boolean not null default false,
   note text,
   status application_status not null,
   closed_reason closed_reason,
@@ -28,7 +30,9 @@ create table applications (
   updated_at timestamptz not null,
   unique (shift_id, clinician_id)
 );
-create index on applications (clinician_id, (closed_reason is null), updated_at, id);
+create index on applications (clinician_id, status);
+create index applications_listed on applications (clinician_id, is_full_time, (closed_reason is null), updated_at, id)
+  where is_full_time or status <> 'accepted';
 create index on shifts (starts_at) where status = 'open';
 create index on applications (facility_id, status, created_at);
 create index on applications (offer_expires_at) where status = 'offered';
@@ -69,7 +73,7 @@ create table bookings (
 );
 create index on bookings (application_id, date);
 create index on bookings (shift_id, date);
-create index on bookings (clinician_id, ends_at, id);
+create index on bookings (clinician_id, ends_at, id) include (status);
 create index on bookings (starts_at) where status = 'booked';
 
 -- A posting made to cover a gap in a contract: one dropped day, or with no booking, all its remaining days.

@@ -130,6 +130,11 @@ export const applications = {
         'Only this day is dropped. You can post it as an urgent shift.',
       repost_rest: 'You can post the remaining days again.',
     },
+    fill: {
+      reopened: 'See the posting',
+      repost_day: 'Find cover for this day',
+      repost_rest: 'Find cover for these days',
+    },
     confirmed: '{{name}} will be there',
     late: '{{name}} is running {{minutes}} min late',
     arrival: 'Expected at about {{time}}.',

@@ -133,6 +133,11 @@ export const applications: typeof en.applications = {
         'Solo se cancela este día. Puedes publicarlo como turno urgente.',
       repost_rest: 'Puedes volver a publicar los días restantes.',
     },
+    fill: {
+      reopened: 'Ver la publicación',
+      repost_day: 'Cubrir este día',
+      repost_rest: 'Cubrir estos días',
+    },
     confirmed: '{{name}} confirmó su asistencia',
     late: '{{name}} llegará {{minutes}} min tarde',
     arrival: 'Llegada estimada: {{time}}',

@@ -7,13 +7,13 @@ import { transact } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
-import { dayHoursOf } from '../day-hours';
 import { holdDay } from '../locks';
 import { loadBooking } from '../my-shifts/bookings';
 import { markSeen } from '../my-shifts/mark-seen';
 import { tellFacility } from '../notices';
 import { dropOvertaken } from '../overtaken';
 import { whyNotAhead, whyNotLate } from '../rules';
+import { termsOf } from './days';
 
 export const answer: Handler<typeof bookingRoutes.answer> = (
   { params, body, caller },
@@ -43,7 +43,7 @@ export const answer: Handler<typeof bookingRoutes.answer> = (
     await markSeen(tx, caller.id, day, tx.now);
 
     const { timeZone } = held.shift;
-    const hours = dayHoursOf(day, timeZone);
+    const terms = termsOf(day, timeZone);
     if (lateMinutes) {
       const arrival = localMoment(
         after(day.startsAt, { minutes: lateMinutes }),
@@ -53,7 +53,7 @@ export const answer: Handler<typeof bookingRoutes.answer> = (
         tx,
         applicationEvents.runningLate,
         held,
-        { hours, lateMinutes, arrival },
+        { day: terms, lateMinutes, arrival },
         day.endsAt,
       );
     } else {
@@ -61,7 +61,7 @@ export const answer: Handler<typeof bookingRoutes.answer> = (
         tx,
         applicationEvents.attendanceConfirmed,
         held,
-        { hours },
+        { day: terms },
         day.startsAt,
       );
     }

@@ -1,12 +1,22 @@
 import type { ClosedReason } from '@mendshift/contract/applications';
+import { toDollars } from '@mendshift/contract/core';
 import type { StaleReason } from '@mendshift/contract/notifications';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { DayTerms } from '#features/notifications/catalogue/applications/facts';
 import { retract } from '#features/notifications/retract';
 import type { Bookings } from '#platform/db/schema';
 import type { Tx } from '#platform/db/transact';
+import { dayHoursOf } from '../day-hours';
 import { dropOvertaken } from '../overtaken';
 
 export type DayRow = Selectable<Bookings>;
+
+export function termsOf(day: DayRow, timeZone: string): DayTerms {
+  return {
+    ...dayHoursOf(day, timeZone),
+    hourlyRate: day.rateCents && toDollars(day.rateCents),
+  };
+}
 
 /** Books each working day ahead that these applications have no row for. A cut in pay since she accepted doesn't reach them. */
 export async function bookMissingDays(

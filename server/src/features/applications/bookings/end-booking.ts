@@ -5,12 +5,11 @@ import { applicationEvents } from '#features/notifications/catalogue/application
 import type { Loss } from '#features/notifications/catalogue/applications/facts';
 import { findAlternatives } from '#features/shifts/feed/alternatives';
 import type { Tx } from '#platform/db/transact';
-import { dayHoursOf } from '../day-hours';
 import type { Held } from '../locks';
 import { tellClinician } from '../notices';
 import { closeApplications } from '../steps';
 import { nextCalendarEntry } from './calendar-entry';
-import { cancelDays, type DayRow } from './days';
+import { cancelDays, termsOf, type DayRow } from './days';
 
 /** What notices say of some days that were just cancelled. Undefined when there are none. */
 export async function describeLoss(
@@ -23,7 +22,7 @@ export async function describeLoss(
   if (!first) return undefined;
   return {
     lost: {
-      ...dayHoursOf(first, held.shift.timeZone),
+      ...termsOf(first, held.shift.timeZone),
       endDate: days.at(-1)?.date,
       start: first.startsAt.toISOString(),
       dayCount: days.length,

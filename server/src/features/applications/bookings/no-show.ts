@@ -4,11 +4,11 @@ import { retract } from '#features/notifications/retract';
 import { transact } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
-import { dayHoursOf } from '../day-hours';
 import { holdDay } from '../locks';
 import { tellClinician } from '../notices';
 import { dropOvertaken } from '../overtaken';
 import { whyNotNoShow } from '../rules';
+import { termsOf } from './days';
 
 export const markNoShow: Handler<typeof bookingRoutes.markNoShow> = (
   { params, caller },
@@ -37,7 +37,7 @@ export const markNoShow: Handler<typeof bookingRoutes.markNoShow> = (
     });
     await tellClinician(tx, applicationEvents.noShowMarked, held, {
       bookingId: day.id,
-      hours: dayHoursOf(day, held.shift.timeZone),
+      day: termsOf(day, held.shift.timeZone),
     });
   });
 
@@ -67,6 +67,6 @@ export const undoNoShow: Handler<typeof bookingRoutes.undoNoShow> = (
     await dropOvertaken(tx, [day.applicationId], 'undoing_no_show');
     await tellClinician(tx, applicationEvents.noShowUndone, held, {
       bookingId: day.id,
-      hours: dayHoursOf(day, held.shift.timeZone),
+      day: termsOf(day, held.shift.timeZone),
     });
   });

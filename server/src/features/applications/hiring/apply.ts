@@ -43,6 +43,7 @@ export const apply: Handler<typeof applicationRoutes.apply> = (
         shiftId: shift.id,
         facilityId: shift.facilityId,
         clinicianId: caller.id,
+        isFullTime: shift.type === 'full_time',
         createdAt: tx.now,
       })
       .onConflict((same) =>

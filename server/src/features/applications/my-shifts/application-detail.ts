@@ -20,7 +20,7 @@ export const getMyApplication: Handler<
   const now = clock.now();
   const [application] = await findMyApplications(
     db,
-    sql`where a.id = ${id} and a.clinician_id = ${caller.id}`,
+    { where: sql`a.id = ${id} and a.clinician_id = ${caller.id}` },
     now,
   );
   if (!application) throw notFound();

@@ -1,11 +1,12 @@
-import type {
-  MyApplication,
-  myShiftsRoutes,
-  Offer,
+import {
+  openStatuses,
+  type MyApplication,
+  type myShiftsRoutes,
+  type Offer,
 } from '@mendshift/contract/applications';
 import { id } from '@mendshift/contract/core';
 import { briefOf, type Shift } from '@mendshift/contract/shifts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { licenseCovers } from '#features/clinicians/license-covers';
 import { loadShifts } from '#features/shifts/load-shifts';
@@ -21,6 +22,7 @@ import {
   daysWithSheets,
   distanceMiles,
   timesheetState,
+  type Choice,
 } from './fragments';
 
 interface ApplicationRow
@@ -53,10 +55,16 @@ function offerOf(
   };
 }
 
-/** `clauses` picks and orders `applications as a`, which are joined to `shifts as s`. */
+/** Of `applications as a`. An accepted shift is listed by its days instead. */
+export const inGroup = {
+  shifts: sql`not a.is_full_time and a.status <> 'accepted'`,
+  full_time: sql`a.is_full_time`,
+};
+
+/** Chooses among `applications as a`. */
 export async function findMyApplications(
   db: Db,
-  clauses: RawBuilder<unknown>,
+  { where, order = sql`a.id`, limit = 1 }: Choice,
   now: Date,
 ): Promise<Found[]> {
   const { rows } = await sql<ApplicationRow>`
@@ -71,14 +79,14 @@ export async function findMyApplications(
       array(
         select posting.id from applications other join shifts posting on posting.id = other.shift_id
         where a.status = 'offered' and other.clinician_id = c.id and other.id <> a.id
-          and other.closed_reason is null and other.status <> 'accepted' and posting.work_spans && s.work_spans
+          and other.status = any(${openStatuses}) and posting.work_spans && s.work_spans
         order by posting.starts_at
       ) as overlapping_shift_ids
-    from applications a
+    from (select * from applications a where ${where} order by ${order} limit ${limit}) a
     join shifts s on s.id = a.shift_id
     join facilities f on f.id = a.facility_id
     join clinicians c on c.id = a.clinician_id
-    ${clauses}`.execute(db);
+    order by ${order}`.execute(db);
   const shifts = await loadShifts(
     db,
     rows.flatMap((row) => [row.shiftId, ...row.overlappingShiftIds]),
@@ -104,12 +112,13 @@ export const listMyApplications: Handler<
   const last = readCursor(query.cursor, cursorKey);
   const found = await findMyApplications(
     db,
-    sql`
-      where a.clinician_id = ${caller.id}
-        and ${query.group === 'full_time' ? sql`s.type = 'full_time'` : sql`s.type <> 'full_time' and a.status <> 'accepted'`}
-        ${last ? sql`and (a.closed_reason is null, a.updated_at, a.id) < (${sql.join(last)})` : sql``}
-      order by a.closed_reason is null desc, a.updated_at desc, a.id desc
-      limit ${query.limit + 1}`,
+    {
+      where: sql`
+        a.clinician_id = ${caller.id} and ${inGroup[query.group]}
+        ${last ? sql`and (a.closed_reason is null, a.updated_at, a.id) < (${sql.join(last)})` : sql``}`,
+      order: sql`a.closed_reason is null desc, a.updated_at desc, a.id desc`,
+      limit: query.limit + 1,
+    },
     clock.now(),
   );
   return toPage(found, query.limit, (item) => [

@@ -4,7 +4,7 @@ import type {
   myShiftsRoutes,
 } from '@mendshift/contract/applications';
 import { id } from '@mendshift/contract/core';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { withShifts } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
@@ -12,7 +12,7 @@ import { readCursor, toPage } from '#platform/http/cursor';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
-import { canReview, daysWithSheets, distanceMiles } from './fragments';
+import { canReview, distanceMiles, type Choice } from './fragments';
 import { markSeen } from './mark-seen';
 import {
   bookedDayColumns,
@@ -35,12 +35,13 @@ type BookingRow = BookedDayRow &
 const cancelledAlong = sql`
   bookings other
   where other.application_id = b.application_id and other.closed_reason = b.closed_reason
-    and (other.id = b.id or b.closed_reason <> 'called_out' or a.closed_reason = 'called_out')`;
+    and (other.id = b.id or b.closed_reason <> 'called_out'
+      or (select closed_reason from applications where id = b.application_id) = 'called_out')`;
 
-/** `clauses` picks and orders `bookings as b`. */
+/** Chooses among `bookings as b`. */
 async function findBookings(
   db: Db,
-  clauses: RawBuilder<unknown>,
+  { where, order = sql`b.id`, limit = 1 }: Choice,
   now: Date,
 ): Promise<Booking[]> {
   const { rows } = await sql<BookingRow>`
@@ -51,11 +52,12 @@ async function findBookings(
       array(select due_at from booking_reminders(b.id) where due_at > ${now} order by due_at) as reminders,
       (select count(*) from ${cancelledAlong}) as days_cancelled,
       (t.status is not distinct from 'approved' and ${canReview}) as can_review
-    from ${daysWithSheets}
+    from (select * from bookings b where ${where} order by ${order} limit ${limit}) b
+    left join timesheets t on t.booking_id = b.id
     join applications a on a.id = b.application_id
     join facilities f on f.id = b.facility_id
     join clinicians c on c.id = b.clinician_id
-    ${clauses}`.execute(db);
+    order by ${order}`.execute(db);
   return (await withShifts(db, rows)).map((row) => ({
     ...row,
     ...toBookedDay(row, row.shift.timeZone, now),
@@ -73,7 +75,7 @@ export async function loadBooking(
 ): Promise<Booking> {
   const [booking] = await findBookings(
     db,
-    sql`where b.id = ${bookingId} and b.clinician_id = ${clinicianId}`,
+    { where: sql`b.id = ${bookingId} and b.clinician_id = ${clinicianId}` },
     now,
   );
   if (!booking) throw notFound();
@@ -102,12 +104,14 @@ export const listMyBookings: Handler<
       : [sql`<=`, sql`<`, sql`desc`];
   const bookings = await findBookings(
     db,
-    sql`
-      where b.clinician_id = ${caller.id} and b.ends_at ${side} ${now}
+    {
+      where: sql`
+        b.clinician_id = ${caller.id} and b.ends_at ${side} ${now}
         ${last ? sql`and (b.ends_at, b.id) ${beyond} (${last[0]}, ${last[1]})` : sql``}
-        and (b.status <> 'cancelled' or not exists (select from ${cancelledAlong} and other.date < b.date))
-      order by b.ends_at ${direction}, b.id ${direction}
-      limit ${query.limit + 1}`,
+        and (b.status <> 'cancelled' or not exists (select from ${cancelledAlong} and other.date < b.date))`,
+      order: sql`b.ends_at ${direction}, b.id ${direction}`,
+      limit: query.limit + 1,
+    },
     now,
   );
   return toPage(bookings, query.limit, (booking) => [booking.end, booking.id]);

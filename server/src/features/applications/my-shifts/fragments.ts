@@ -1,6 +1,13 @@
 import type { TimesheetState } from '@mendshift/contract/timesheets';
 import { sql, type RawBuilder } from 'kysely';
 
+/** Which rows to show. They are chosen before anything is joined, so a long history costs a page no more. */
+export interface Choice {
+  where: RawBuilder<unknown>;
+  order?: RawBuilder<unknown>;
+  limit?: number;
+}
+
 /** `bookings as b`, each with its `timesheets as t` if it has one. */
 export const daysWithSheets = sql`bookings b left join timesheets t on t.booking_id = b.id`;
 

@@ -1,8 +1,7 @@
 import type { BookedDay, BookingPhase } from '@mendshift/contract/applications';
 import { payCents, toDollars } from '@mendshift/contract/core';
 import { sql, type RawBuilder } from 'kysely';
-import type { DayRow } from '../bookings/days';
-import { dayHoursOf } from '../day-hours';
+import { termsOf, type DayRow } from '../bookings/days';
 import { isNear, whyNotAhead, whyNotLate } from '../rules';
 import { paidMinutes, timesheetState } from './fragments';
 
@@ -32,11 +31,10 @@ export function toBookedDay(
   const isAhead = !whyNotAhead(row, now);
   return {
     ...row,
-    ...dayHoursOf(row, timeZone),
+    ...termsOf(row, timeZone),
     start: row.startsAt.toISOString(),
     end: row.endsAt.toISOString(),
     phase: phaseOf(row, now),
-    hourlyRate: rateCents && toDollars(rateCents),
     pay: rateCents && toDollars(payCents(rateCents, row.paidMinutes)),
     awaitsAnswer: isAhead && !row.answer && isNear(row, now),
     can: {

@@ -4,13 +4,12 @@ import type {
   MyShiftsSummary,
 } from '@mendshift/contract/applications';
 import { toDollars } from '@mendshift/contract/core';
-import { weekStartOf } from '@mendshift/contract/shifts';
+import { addDays, weekStartOf } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
 import type { Db } from '#platform/db/connect';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
-import { isOpenApplication } from '../locks';
-import { findMyApplications } from './applications';
+import { findMyApplications, inGroup } from './applications';
 import { paidMinutes } from './fragments';
 
 function countSegments(
@@ -18,19 +17,15 @@ function countSegments(
   clinicianId: string,
   now: Date,
 ): Promise<MyShiftsSummary['counts']> {
-  const applications = sql`
-    select count(*) from applications a join shifts s on s.id = a.shift_id
-    where a.clinician_id = ${clinicianId} and a.closed_reason is null`;
+  const applications = sql`select count(*) from applications a where a.clinician_id = ${clinicianId} and a.closed_reason is null`;
   const days = sql`select count(*) from bookings where clinician_id = ${clinicianId} and status = 'booked'`;
   return db
     .selectNoFrom([
       sql<number>`(select count(*) from saved_shifts where clinician_id = ${clinicianId})`.as(
         'saved',
       ),
-      sql<number>`(${applications} and s.type <> 'full_time' and ${isOpenApplication})`.as(
-        'applied',
-      ),
-      sql<number>`(${applications} and s.type = 'full_time')`.as('fullTime'),
+      sql<number>`(${applications} and ${inGroup.shifts})`.as('applied'),
+      sql<number>`(${applications} and ${inGroup.full_time})`.as('fullTime'),
       sql<number>`(${days} and ends_at > ${now})`.as('upcoming'),
       sql<number>`(${days} and ends_at <= ${now})`.as('completed'),
     ])
@@ -59,6 +54,8 @@ async function earningsSince(
     .where('b.status', '=', 'booked')
     .where('b.rateCents', 'is not', null)
     .where('b.date', '>=', date)
+    // Implied by the date in any zone, and lets the index skip her earlier days.
+    .where('b.endsAt', '>', new Date(addDays(date, -1)))
     .where('b.endsAt', '<=', now)
     .executeTakeFirstOrThrow();
   return {
@@ -77,9 +74,11 @@ export const summarizeMyShifts: Handler<
     countSegments(db, caller.id, now),
     findMyApplications(
       db,
-      sql`
-        where a.clinician_id = ${caller.id} and a.status = 'offered' and a.offer_expires_at > ${now}
-        order by a.offer_expires_at, a.id limit 100`,
+      {
+        where: sql`a.clinician_id = ${caller.id} and a.status = 'offered' and a.offer_expires_at > ${now}`,
+        order: sql`a.offer_expires_at, a.id`,
+        limit: 100,
+      },
       now,
     ),
     earningsSince(db, caller.id, weekStartOf(today), now),

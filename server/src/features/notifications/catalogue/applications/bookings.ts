@@ -1,5 +1,4 @@
 import { linkTo } from '@mendshift/contract/core';
-import type { WorkingHours } from '@mendshift/contract/format';
 import type { ShiftBrief } from '@mendshift/contract/shifts';
 import { defineEvent, type EventDefinition } from '../../define-event';
 import type { Message } from '../../message';
@@ -14,6 +13,7 @@ import {
   toClinician,
   type AboutApplication,
   type CalendarEntry,
+  type DayTerms,
   type Loss,
 } from './facts';
 
@@ -24,7 +24,7 @@ interface Cancellation extends Loss {
   affectsFrom: string;
 }
 
-type AboutDay = AboutApplication & { bookingId: string; hours: WorkingHours };
+type AboutDay = AboutApplication & { bookingId: string; day: DayTerms };
 
 function attendanceEvent(
   name: 'no_show_marked' | 'no_show_undone',
@@ -35,7 +35,7 @@ function attendanceEvent(
     name,
     resources: ['applications', 'timesheets'],
     compose: (data, reader) => ({
-      ...toClinician(forDays(data, data.hours), reader, 'accepted'),
+      ...toClinician(forDays(data, data.day), reader, 'accepted'),
       ...look,
       title: reader.t(`applications.${name}.title`),
       intro: reader.t(`applications.${name}.intro`),

@@ -1,5 +1,4 @@
 import { linkTo, type LocalMoment } from '@mendshift/contract/core';
-import type { WorkingHours } from '@mendshift/contract/format';
 import { defineEvent, type EventDefinition } from '../../define-event';
 import {
   forDays,
@@ -10,6 +9,7 @@ import {
   toFacility,
   type AboutApplicant,
   type Cover,
+  type DayTerms,
   type Loss,
 } from './facts';
 
@@ -47,6 +47,10 @@ function gapEvent(
       const { t } = reader;
       const frame = toFacility(forDays(data, data.lost), reader);
       const title = t(`applications.facility.${name}`, { name: data.name });
+      const link =
+        data.cover === 'repost_day'
+          ? frame.link
+          : linkTo('Posting', { shiftId: data.shift.id });
       const cover = t(`applications.facility.cover.${data.cover}`);
       return {
         ...frame,
@@ -60,10 +64,10 @@ function gapEvent(
             text: data.note,
           },
         ],
-        link:
-          data.cover === 'repost_day'
-            ? frame.link
-            : linkTo('Posting', { shiftId: data.shift.id }),
+        link,
+        buttons: [
+          { label: t(`applications.facility.fill.${data.cover}`), link },
+        ],
         icon: 'user-x',
         tone: 'danger',
       };
@@ -114,12 +118,12 @@ export const facilityEvents = {
     }),
   }),
 
-  attendanceConfirmed: defineEvent<AboutApplicant & { hours: WorkingHours }>({
+  attendanceConfirmed: defineEvent<AboutApplicant & { day: DayTerms }>({
     ...scheduleNews,
     name: 'attendance_confirmed',
     priority: 'normal',
     compose: (data, reader) => ({
-      ...toFacility(forDays(data, data.hours), reader),
+      ...toFacility(forDays(data, data.day), reader),
       title: reader.t('applications.facility.confirmed', { name: data.name }),
       icon: 'check-circle',
       tone: 'success',
@@ -128,7 +132,7 @@ export const facilityEvents = {
 
   runningLate: defineEvent<
     AboutApplicant & {
-      hours: WorkingHours;
+      day: DayTerms;
       lateMinutes: number;
       arrival: LocalMoment;
     }
@@ -137,7 +141,7 @@ export const facilityEvents = {
     name: 'running_late',
     compose: (data, reader) => {
       const { t, format } = reader;
-      const frame = toFacility(forDays(data, data.hours), reader);
+      const frame = toFacility(forDays(data, data.day), reader);
       const title = t('applications.facility.late', {
         name: data.name,
         minutes: data.lateMinutes,

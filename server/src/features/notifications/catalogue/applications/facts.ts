@@ -28,9 +28,12 @@ export interface CalendarEntry extends Pick<
   arrivalNotes: string;
 }
 
+/** A booked day's own hours and rate, which may no longer be the posting's. */
+export type DayTerms = WorkingHours & Pick<ShiftBrief, 'hourlyRate'>;
+
 /** Booked days that were cancelled together. */
 export interface Loss {
-  lost: WorkingHours & { start: string; dayCount: number };
+  lost: DayTerms & { start: string; dayCount: number };
   /** From whoever cancelled them. */
   note: string | null;
   calendar: CalendarEntry;
@@ -87,7 +90,7 @@ export function toFacility(
 /** Narrows a notice from the whole posting to some of its days. */
 export function forDays<Data extends AboutApplication>(
   data: Data,
-  days: WorkingHours & { dayCount?: number },
+  days: DayTerms & { dayCount?: number },
 ): Data {
   return {
     ...data,
