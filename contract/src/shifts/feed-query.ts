@@ -22,10 +22,11 @@ function listOf<Item extends string>(
   return z.preprocess(split, z.array(item).max(200));
 }
 
+/** Kept to six places: PostgreSQL refuses arithmetic on the very smallest numbers. */
 function decimal(min: number, max: number): z.ZodType<number, number | string> {
   return z
     .union([z.number(), z.string().trim().min(1)])
-    .transform(Number)
+    .transform((given) => Math.round(Number(given) * 1e6) / 1e6)
     .pipe(z.number(problem('invalid')).min(min).max(max));
 }
 

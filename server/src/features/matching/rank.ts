@@ -1,6 +1,13 @@
 import type { FeedSort } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
-import { fit, fitsFully, isTagged, score, type Sql } from './rules';
+import {
+  fit,
+  fitsFully,
+  isTagged,
+  score,
+  withinLimit,
+  type Sql,
+} from './rules';
 import {
   postingsThere,
   radiusOf,
@@ -63,29 +70,41 @@ function byFacility(
   );
 }
 
-function untaggedAt(search: Search, facilities: Sql): Sql {
+function untaggedAt(search: Search, facilities: Sql, condition?: Sql): Sql {
   return unseen(
     1,
     sql`
     select -${score(sql`s.fit`)} as rank, ${keyColumns}
-    from (${facilities}) as f, ${postingsThere(search, sql`${keyColumns}, ${fit} as fit`)}
+    from (${facilities}) as f, ${postingsThere(search, sql`${keyColumns}, ${fit} as fit`, condition)}
     where not ${isTagged(sql`s.fit`)} offset 0`,
   );
 }
 
+/** Any pageful sets a bar that the true page must reach. This keeps the facilities whose best possible score does. */
+function reachingBar(facilities: Sql, sample: Sql): Sql {
+  return sql`
+    select * from ${facilities}
+    where best <= coalesce((select rank from (${sample}) as sample order by rank offset seen.count - 1 limit 1), 0)`;
+}
+
 /**
- * Any pageful of untagged postings sets a bar that the true page must reach. One is drawn from the most promising
- * facilities, and then only those whose best possible score reaches the bar are read.
+ * The first bar comes from the most promising facilities. If little there suits her it is low, so a second comes
+ * from full fits beyond her limit.
  */
 function untagged(search: Search): Sql {
   const bestFit = sql`(not isempty(me.week_minutes))::int`;
-  const sample = sql`${untaggedAt(search, sql`table promising`)} limit 4 * seen.count`;
-  const bar = sql`select rank from (${sample}) as sample order by rank offset seen.count - 1 limit 1`;
+  const likeliest = untaggedAt(search, sql`table promising`);
+  const farFits = untaggedAt(
+    search,
+    sql`select * from hopeful as f where (${withinLimit()}) is not true`,
+    fitsFully,
+  );
   return sql`
     with promising as materialized (
       select f.*, -${score(bestFit)} as best from (${wantedFacilities(search)}) as f order by best
-    )
-    ${firstOf(untaggedAt(search, sql`select * from promising where best <= coalesce((${bar}), 0)`))}`;
+    ),
+    hopeful as materialized (${reachingBar(sql`promising`, sql`${likeliest} limit 4 * seen.count`)})
+    ${firstOf(untaggedAt(search, reachingBar(sql`hopeful`, sql`${farFits} limit seen.count`)))}`;
 }
 
 /** Tagged postings all have a fit of 1, so their score is their facility's. */

@@ -87,15 +87,21 @@ export function reachableFacilities(search: Search): Sql {
   return facilitiesWithin(search, sql`least(wanted.radius, me.max_miles)`);
 }
 
-/** The postings that pass the filters. Their working days are fetched only for the few that may clash with a booking. */
+/**
+ * The postings that pass the filters. Their working days are fetched only for the few that may clash with a booking.
+ * Without the `coalesce`, the planner takes every filter to be in use, expects almost no rows and sorts the table.
+ */
 export function wantedPostings({ seeker }: Search): Sql {
   return sql`
     select shift_id as id, *, (select work_spans from shifts where id = shift_id)
     from listings
     where ${sql.raw(seeker.discipline ? 'discipline = me.discipline' : 'is_first')} and starts_at > wanted.now
-      and first_date between wanted.from_date and wanted.to_date
-      and (wanted.types is null or type = any(wanted.types))
-      and (wanted.specialties is null or specialty = any(wanted.specialties))`;
+      and coalesce(
+        first_date between wanted.from_date and wanted.to_date
+          and (wanted.types is null or type = any(wanted.types))
+          and (wanted.specialties is null or specialty = any(wanted.specialties)),
+        false
+      )`;
 }
 
 /** Joins to each facility `f` its wanted postings, as `s`. */

@@ -40,7 +40,7 @@ export interface ShiftRow extends Omit<Shift, Derived> {
 const inDollars = (cents: number | null): number | null =>
   cents === null ? null : toDollars(cents);
 
-/** Every field is named, because spreading a row this wide took a quarter of the server's time for a page of the feed. */
+/** Every field is named, because spreading a row this wide took a fifth of the server's time for a page of the feed. */
 export function toShift(row: ShiftRow): Shift {
   const { at, timeZone, zoneLabel } = localMoment(
     row.startsAt,

@@ -8,7 +8,6 @@ import {
   type PageWanted,
   type Position,
 } from '#features/matching/rank';
-import type { Sql } from '#features/matching/rules';
 import { seekerRow, type Search } from '#features/matching/search';
 import type { Seeker } from '#features/preferences/seeker';
 import { prepared, type Db } from '#platform/db/connect';

@@ -43,6 +43,22 @@ test('a facility is found by any words of its name, however they are typed', asy
   expect(await readFeed(dana, { q: '  ' })).toHaveLength(2);
 });
 
+test('any point on Earth can be the origin', async ({ world }) => {
+  const dana = await anAvailableClinician(world);
+  const { facility } = await postShift(await aFacility(world));
+  const antipode = { lat: -facility.lat, lng: facility.lng + 180 };
+
+  for (const origin of [
+    antipode,
+    { lat: 90, lng: -180 },
+    { lat: Number.MIN_VALUE, lng: 0 },
+  ]) {
+    expect(await readFeed(dana, origin)).toMatchObject([
+      { match: { reasons: [{ code: 'too_far' }] } },
+    ]);
+  }
+});
+
 test('a city, a ZIP code or "near me" moves the origin for that request only, and is never logged', async ({
   world,
 }) => {
