@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { after } from '#platform/clock';
+import { after, before } from '#platform/clock';
 import type { Tx } from '#platform/db/transact';
 import { emit } from '#platform/realtime/signals';
 import { isAlert, priorities, type AnyEvent } from './define-event';
@@ -8,6 +8,8 @@ import { wakeSenders } from './sending/wake-senders';
 
 const burst = { span: { minutes: 10 }, sentAtOnce: 3 };
 const eventsPerSignal = 500;
+/** The server that is woken to send may have a clock that runs behind this one's. */
+const clockSkew = { seconds: 5 };
 
 /** The new inbox rows, each with the end of its person's burst if it must wait for that. */
 function paced(definition: AnyEvent, now: Date): RawBuilder<unknown> {
@@ -34,7 +36,7 @@ function starts(
   { emailIfUnreadAfter }: AnyEvent,
   now: Date,
 ): Record<'email' | 'push', RawBuilder<unknown>> {
-  const usual = sql`case when held_until is null then 'queued' else 'held_for_burst' end, coalesce(held_until, ${now})`;
+  const usual = sql`case when held_until is null then 'queued' else 'held_for_burst' end, coalesce(held_until, ${before(now, clockSkew)})`;
   if (!emailIfUnreadAfter) return { email: usual, push: usual };
   const email = sql`
     case when count(*) = 0 then 'held_while_unread' else 'already_emailed' end,

@@ -31,7 +31,9 @@ function Bar(): ReactNode {
         <tr>
           <td width={32} style={{ padding: '16px 0 16px 20px' }} aria-hidden>
             <div style={styles.mark}>
-              <div style={styles.ring}>+</div>
+              <div style={styles.ring}>
+                <div style={{ transform: 'rotate(-45deg)' }}>+</div>
+              </div>
             </div>
           </td>
           <td className="brand" style={styles.brand}>
@@ -109,6 +111,7 @@ const styles = {
     border: `3px solid ${colors.bar}`,
     borderTopColor: colors.ink,
     borderRadius: '50%',
+    transform: 'rotate(45deg)',
     color: colors.card,
     font: '700 16px/16px Arial,sans-serif',
     textAlign: 'center',

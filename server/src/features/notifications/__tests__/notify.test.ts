@@ -170,3 +170,12 @@ test('deleting an account deletes what was waiting for it', async ({
     [],
   );
 });
+
+test('a server whose clock is a little behind still sends at once', async ({
+  world,
+}) => {
+  const pat = await aReader(world);
+  await alert(world, [pat]);
+  await world.advance({ seconds: -2 });
+  expect(received(pat)).toEqual(oneOfEach);
+});

@@ -21,7 +21,11 @@ interface EmailProps {
   unsubscribeUrl: string;
 }
 
-const linkStyle = { color: colors.link, fontWeight: 600 };
+const linkStyle = {
+  color: colors.link,
+  fontWeight: 600,
+  textDecoration: 'none',
+};
 
 function ShiftCard({ card, tint }: { card: Card; tint: Tint }): ReactNode {
   return (
@@ -77,7 +81,7 @@ function List({ message: { list }, publicUrl }: EmailProps): ReactNode {
     <div style={{ marginTop: list.heading ? 20 : 16 }}>
       {list.heading && <Line bold>{list.heading}</Line>}
       {list.items.map(({ title, body, link }, index) => (
-        <TintedBox key={index} tint="neutral" gap={8}>
+        <TintedBox key={index} tint="info" gap={8}>
           <Line>
             <a href={publicUrl + link} style={linkStyle}>
               {title}

@@ -36,7 +36,11 @@ function toItem(
   kind: SummaryKind,
 ): { title: string; body: string; link: string } {
   return card && kind !== 'update'
-    ? { title: card.title, body: `${body}\n${card.pay}`, link }
+    ? {
+        title: card.title,
+        body: [card.where[0], ...card.when, card.pay].join('\n'),
+        link,
+      }
     : { title, body, link };
 }
 
