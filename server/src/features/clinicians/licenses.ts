@@ -1,9 +1,9 @@
 import type { License } from '@mendshift/contract/clinicians';
 import type { RefusalCode } from '@mendshift/contract/core';
 import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { fileRefColumns, toFileRef } from '#features/files/file-refs';
+import { toFileRef } from '#features/files/file-refs';
 import type { Db } from '#platform/db/connect';
+import { attachedFiles } from './attached-files';
 import { licenseCovers } from './license-covers';
 
 /** It covers shifts, or may once it has been reviewed. */
@@ -44,15 +44,9 @@ export async function loadLicenses(
       'l.status',
       'l.rejectReason',
     ])
-    .select((eb) => [
-      jsonArrayFrom(
-        eb
-          .selectFrom('licenseFiles')
-          .innerJoin('files', 'files.id', 'licenseFiles.fileId')
-          .select(fileRefColumns)
-          .whereRef('licenseFiles.licenseId', '=', 'l.id')
-          .orderBy('files.createdAt')
-          .orderBy('files.name'),
+    .select([
+      attachedFiles(
+        sql`(select file_id from license_files where license_id = l.id)`,
       ).as('files'),
       isInUse(now).as('inUse'),
     ])

@@ -1,10 +1,10 @@
 import type { Profile } from '@mendshift/contract/clinicians';
 import type { Address } from '@mendshift/contract/places';
 import { sql, type NotNull } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { fileRefColumns, toFileRef } from '#features/files/file-refs';
+import { toFileRef } from '#features/files/file-refs';
 import type { Db } from '#platform/db/connect';
 import { notFound } from '#platform/http/refusal';
+import { attachedFiles } from './attached-files';
 import { loadLicenses } from './licenses';
 
 export async function loadProfile(
@@ -27,18 +27,12 @@ export async function loadProfile(
       'c.verification',
       'c.rejectReason',
     ])
-    .select((eb) => [
+    .select([
       sql<Address | null>`case when zip is not null then
         json_build_object('street', street, 'city', city, 'state', state, 'zip', zip)
       end`.as('address'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('certifications')
-          .innerJoin('files', 'files.id', 'certifications.fileId')
-          .select(fileRefColumns)
-          .whereRef('certifications.clinicianId', '=', 'c.id')
-          .orderBy('files.createdAt')
-          .orderBy('files.name'),
+      attachedFiles(
+        sql`(select file_id from certifications where clinician_id = c.id)`,
       ).as('certifications'),
       sql<boolean>`exists (
         select from bookings where clinician_id = c.id and status = 'booked' and ends_at > ${now}
