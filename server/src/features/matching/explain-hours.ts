@@ -9,7 +9,7 @@ import {
 } from '@mendshift/contract/preferences';
 import { wallClockMinutes, type Shift } from '@mendshift/contract/shifts';
 
-export type WeeklyHours = Pick<Shift, 'weekdays' | 'startTime' | 'endTime'>;
+type WeeklyHours = Pick<Shift, 'weekdays' | 'startTime' | 'endTime'>;
 
 /** How one weekday of a posting lies against her hours, in minutes. */
 interface Overhang {

@@ -1,12 +1,12 @@
-/** The rules of matching, one minute at a time. It shares no code with the server, and is too slow to be wrong cleverly. */
+/** The rules of matching, one minute at a time. It shares no code with the server. */
 import type { Preferences } from '@mendshift/contract/preferences';
 
-export interface Point {
+interface Point {
   lat: number;
   lng: number;
 }
 
-export interface Hours {
+interface Hours {
   type: 'per_diem' | 'short_term' | 'full_time';
   date: string;
   endDate: string;
@@ -46,7 +46,7 @@ function minutesFrom(dayIndex: number, from: string, to: string) {
   return minutes;
 }
 
-export function workedDays({ type, date, endDate, weekdays }: Hours) {
+function workedDays({ type, date, endDate, weekdays }: Hours) {
   if (type !== 'short_term') return [dayNumber(date)];
   const days = [];
   for (let number = dayNumber(date); number <= dayNumber(endDate); number++) {
@@ -86,7 +86,7 @@ function clashes({ timeOff, booked }: ModelClinician, posting: ModelPosting) {
   );
 }
 
-export function haversine(a: Point, b: Point) {
+function haversine(a: Point, b: Point) {
   const radians = (degrees: number) => (degrees * Math.PI) / 180;
   const hav = (angle: number) => Math.sin(radians(angle) / 2) ** 2;
   const h =
