@@ -15,9 +15,13 @@ const applicationsApi = api.injectEndpoints({
     callOut: mutationFor(build, applicationRoutes.callOut),
     callOutDay: mutationFor(build, bookingRoutes.callOutDay),
     answerBooking: mutationFor(build, bookingRoutes.answer),
-    getBooking: queryFor(build, bookingRoutes.getBooking),
+    getBooking: queryFor(build, bookingRoutes.getBooking, {
+      keepUnusedDataFor: 0,
+    }),
     summarizeMyShifts: queryFor(build, myShiftsRoutes.summarizeMyShifts),
-    getMyApplication: queryFor(build, myShiftsRoutes.getMyApplication),
+    getMyApplication: queryFor(build, myShiftsRoutes.getMyApplication, {
+      keepUnusedDataFor: 0,
+    }),
     listMyApplications: listFor(build, myShiftsRoutes.listMyApplications),
     listMyBookings: listFor(build, myShiftsRoutes.listMyBookings),
 

@@ -1,0 +1,43 @@
+import type { MyShiftsSummary } from '@mendshift/contract/applications';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Row';
+import { Tile } from '@/components/ui/Tile';
+import { useFormat } from '@/hooks/useFormat';
+
+const periods = [
+  { period: 'week', tone: 'info', icon: 'calendar' },
+  { period: 'month', tone: 'success', icon: 'trending-up' },
+] as const;
+
+export function EarningsTiles({
+  summary,
+}: {
+  summary: MyShiftsSummary;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row equal>
+      {periods.map(({ period, ...look }) => {
+        const { hours, pay, approvedPay } = summary[period];
+        const caption =
+          hours > 0
+            ? t('myShifts.earnings.caption', {
+                duration: format.duration(hours * 60),
+                approved: format.money(approvedPay),
+              })
+            : t('myShifts.earnings.none');
+        return (
+          <Tile
+            key={period}
+            {...look}
+            label={t(`myShifts.earnings.${period}`)}
+            value={format.money(pay)}
+            caption={caption}
+          />
+        );
+      })}
+    </Row>
+  );
+}
