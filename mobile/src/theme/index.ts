@@ -1,4 +1,11 @@
-export { radius, space, touchTarget, useIsWide, type Space } from './metrics';
+export {
+  radius,
+  space,
+  touchTarget,
+  useIsNarrow,
+  useIsWide,
+  type Space,
+} from './metrics';
 export { brand, type Theme, type Tone } from './palettes';
 export { fontFiles, fonts, typeScale } from './typography';
 export { makeStyles, useInk, useTheme, type Ink } from './useTheme';

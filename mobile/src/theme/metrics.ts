@@ -22,7 +22,13 @@ export const radius = {
 /** The smallest side of anything that can be pressed. */
 export const touchTarget = 44;
 
+const narrowBelow = 360;
 const wideFrom = 1000;
+
+/** The smallest phones, where a row has to give something up. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < narrowBelow;
+}
 
 /** Wide windows get a side bar, and lists open their detail beside them. */
 export function useIsWide(): boolean {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, radius, space, useIsWide } from '@/theme';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -29,7 +30,9 @@ export function DateStrip({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const width = useIsWide() ? 64 : 50;
+  const isWide = useIsWide();
+  const width = isWide ? 62 : 50;
+  const offset = useRef(0);
   const scroller = useRef<ScrollView>(null);
   const [viewport, setViewport] = useState(0);
   const dates = Array.from({ length: days }, (_, index) =>
@@ -43,6 +46,11 @@ export function DateStrip({
         x: Math.max(0, (chosenIndex + 0.5) * width - viewport / 2),
       });
   }, [chosenIndex, viewport, width]);
+
+  const turn = (pages: number): void =>
+    scroller.current?.scrollTo({
+      x: Math.max(0, offset.current + pages * (viewport - (viewport % width))),
+    });
 
   return (
     <View role="radiogroup" aria-label={t('kit.dates')} style={styles.strip}>
@@ -58,6 +66,10 @@ export function DateStrip({
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={(event) => {
+          offset.current = event.nativeEvent.contentOffset.x;
+        }}
         onLayout={(event) => setViewport(event.nativeEvent.layout.width)}
       >
         {dates.map((date) => {
@@ -77,6 +89,22 @@ export function DateStrip({
           );
         })}
       </ScrollView>
+      {isWide && (
+        <>
+          <IconButton
+            icon="chevron-left"
+            size="small"
+            label={t('kit.earlierDays')}
+            onPress={() => turn(-1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            size="small"
+            label={t('kit.laterDays')}
+            onPress={() => turn(1)}
+          />
+        </>
+      )}
     </View>
   );
 }
@@ -123,6 +151,7 @@ function Day({
 const useStyles = makeStyles(({ colors }) => ({
   strip: {
     flexDirection: 'row',
+    alignItems: 'center',
     marginLeft: -space.xs,
     marginRight: -space.lg,
   },

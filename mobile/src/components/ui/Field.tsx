@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import {
+  use,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles, radius, space, typeScale } from '@/theme';
 import { Row } from './Row';
+import { RevealContext } from './Scroller';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -14,6 +21,8 @@ export interface FieldProps {
   error?: string;
   /** Takes an equal share of its row. */
   grow?: boolean;
+  /** Lets a form bring the field into sight. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 interface FieldFrameProps extends FieldProps {
@@ -30,13 +39,26 @@ export function Field({
   error,
   grow,
   counter,
+  ref,
   children,
 }: FieldFrameProps): ReactNode {
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const note = error ?? hint;
+  const frame = useRef<View>(null);
+  const reveal = use(RevealContext);
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      if (frame.current) reveal?.(frame.current);
+    },
+  }));
+
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[styles.field, grow && styles.grow]}
+    >
       {!hideLabel && (
         <Text variant="label">
           {label}

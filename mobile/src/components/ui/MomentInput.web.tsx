@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radius, space, typeScale, useTheme } from '@/theme';
 import { useFieldStyles } from './Field';
 import { Icon } from './Icon';
+import './MomentInput.css';
 import type { MomentInputProps } from './platformInputs';
 import { Text } from './Text';
 

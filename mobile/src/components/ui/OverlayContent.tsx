@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { IsInColumn, useGutter } from './Column';
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Scroller } from './Scroller';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -26,6 +28,8 @@ export function OverlayContent({
 }: OverlayContentProps): ReactNode {
   const { t } = useTranslation();
   const gutter = useGutter();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   return (
     <IsInColumn value>
       <Row style={{ paddingLeft: gutter, paddingRight: gutter - space.md }}>
@@ -39,13 +43,18 @@ export function OverlayContent({
           onPress={onClose}
         />
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <Scroller
         style={styles.scroller}
-        contentContainerStyle={[styles.body, { paddingHorizontal: gutter }]}
+        onLayout={(event) =>
+          setRoom(Math.ceil(event.nativeEvent.layout.height))
+        }
+        onContentSizeChange={(_width, height) => setNeeded(Math.floor(height))}
       >
-        {children}
-      </ScrollView>
+        <Stack style={[styles.body, { paddingHorizontal: gutter }]}>
+          {children}
+        </Stack>
+      </Scroller>
+      {needed > room && <Divider />}
       {footer ? (
         <Stack gap="sm" style={{ padding: gutter, paddingTop: space.sm }}>
           {footer}
@@ -57,5 +66,5 @@ export function OverlayContent({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  body: { gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
+  body: { paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -70,6 +70,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       ref={ref}
+      tabIndex={0}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, useIsWide } from '@/theme';
 import { ActionBar } from './ActionBar';
 import { Column } from './Column';
+import { Scroller } from './Scroller';
 import { useScrollEndPadding } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -22,13 +23,9 @@ export function Pane({ footer, onRefresh, children }: PaneProps): ReactNode {
   };
   return (
     <View style={styles.pane}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh(onRefresh)}
-      >
+      <Scroller tabIndex={0} refreshControl={usePullToRefresh(onRefresh)}>
         <Column style={[styles.content, padding]}>{children}</Column>
-      </ScrollView>
+      </Scroller>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
     </View>
   );

@@ -24,7 +24,7 @@ export function Rating({ value, afterText }: RatingProps): ReactNode {
       gap="xs"
     >
       {afterText && <Text color="quiet">{dot}</Text>}
-      {Boolean(value) && <Star size={14} filled />}
+      {Boolean(value) && <Star size={14} />}
       <Text color="quiet">{text}</Text>
     </Row>
   );

@@ -25,7 +25,7 @@ export function Stars({
       style={styles.stars}
     >
       {counts.map((count) => (
-        <Star key={count} size={size} filled={count <= Math.round(value)} />
+        <Star key={count} size={size} share={value - count + 1} />
       ))}
     </Row>
   );
@@ -54,7 +54,7 @@ export function StarsField({
             onPress={() => onChange(count)}
             style={styles.target}
           >
-            <Star size={36} filled={count <= Number(value)} />
+            <Star size={36} share={Number(value) - count + 1} />
           </Touchable>
         ))}
       </Row>

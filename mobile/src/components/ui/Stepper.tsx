@@ -5,7 +5,7 @@ import { Field, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { useTypedNumber, type NumberProps } from './useTypedNumber';
 
-interface StepperProps extends FieldProps, NumberProps {
+interface StepperProps extends Omit<FieldProps, 'ref'>, NumberProps {
   ref?: Ref<TextInput>;
 }
 

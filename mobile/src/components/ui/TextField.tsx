@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 
 interface TextFieldProps
   extends
-    FieldProps,
+    Omit<FieldProps, 'ref'>,
     Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'style'> {
   value: string | number | null | undefined;
   onChange: (text: string) => void;

@@ -10,6 +10,8 @@ export const kit = {
   all: 'All',
   allDates: 'All dates',
   dates: 'Dates',
+  earlierDays: 'Earlier days',
+  laterDays: 'Later days',
   markedDay: '{{day}}, has shifts',
   decrease: 'Decrease',
   increase: 'Increase',

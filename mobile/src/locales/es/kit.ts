@@ -12,6 +12,8 @@ export const kit: typeof en = {
   all: 'Todo',
   allDates: 'Todas las fechas',
   dates: 'Fechas',
+  earlierDays: 'Días anteriores',
+  laterDays: 'Días siguientes',
   markedDay: '{{day}}, hay turnos',
   decrease: 'Disminuir',
   increase: 'Aumentar',
