@@ -2,6 +2,7 @@ export const shiftDetail = {
   placeholder: 'Choose a shift to see its pay, its score and how to apply.',
   placesLeft_one: '{{left}} place left',
   placesLeft_other: '{{left}} of {{count}} places left',
+  reviews_zero: '(no reviews yet)',
   reviews_one: '({{count}} review)',
   reviews_other: '({{count, number}} reviews)',
   endsNextDay: 'Ends the next day',
@@ -39,6 +40,7 @@ export const shiftDetail = {
     hideDays: 'Hide the days',
   },
   license: {
+    covers_full_time: 'Your {{state}} license is valid on the first day',
     covers_one: 'Your {{state}} license is valid on the day',
     covers_other: 'Your {{state}} license is valid through the last day',
     expires:
@@ -49,11 +51,10 @@ export const shiftDetail = {
     manage: 'Go to your licenses',
   },
   location: 'Location',
-  milesAway: 'About {{miles}} miles away',
+  milesAway: '{{miles}} mi away in a straight line, roughly',
   save: 'Save',
   unsave: 'Unsave',
   savedNotice: 'Saved to My Shifts',
-  message: 'Message facility',
   viewApplication: 'View application',
   answerOffer: 'Answer offer',
   apply: {
@@ -66,6 +67,7 @@ export const shiftDetail = {
       'The facility sees your name, experience and license, never your address or your week.',
     send: 'Send application',
     sent: 'Application sent',
+    notSent: "You can't apply for this one",
     alternatives: 'These fit your week instead',
   },
 };

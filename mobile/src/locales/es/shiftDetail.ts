@@ -5,12 +5,13 @@ export const shiftDetail: typeof en = {
     'Elige un turno para ver su pago, su afinidad y cómo postularte.',
   placesLeft_one: '{{left}} plaza libre',
   placesLeft_other: '{{left}} de {{count}} plazas libres',
+  reviews_zero: '(aún sin reseñas)',
   reviews_one: '({{count}} reseña)',
   reviews_other: '({{count, number}} reseñas)',
   endsNextDay: 'Termina al día siguiente',
   pay: {
     rate: 'Tarifa por hora',
-    total: 'Total aprox. · {{hours, number}} h',
+    total: 'Total · {{hours, number}} h',
     salary: 'Salario anual',
     sum_one: '{{rate}} × {{duration}}',
     sum_other: '{{rate}} × {{duration}} en {{count}} días',
@@ -43,6 +44,7 @@ export const shiftDetail: typeof en = {
     hideDays: 'Ocultar los días',
   },
   license: {
+    covers_full_time: 'Tu licencia de {{state}} es válida el primer día',
     covers_one: 'Tu licencia de {{state}} es válida ese día',
     covers_other: 'Tu licencia de {{state}} es válida hasta el último día',
     expires:
@@ -53,11 +55,10 @@ export const shiftDetail: typeof en = {
     manage: 'Ir a tus licencias',
   },
   location: 'Ubicación',
-  milesAway: 'A unas {{miles}} millas',
+  milesAway: 'A {{miles}} mi en línea recta, aprox.',
   save: 'Guardar',
   unsave: 'Quitar',
   savedNotice: 'Guardado en Mis turnos',
-  message: 'Escribir al centro',
   viewApplication: 'Ver postulación',
   answerOffer: 'Ver la oferta',
   apply: {
@@ -70,6 +71,7 @@ export const shiftDetail: typeof en = {
       'El centro ve tu nombre, tu experiencia y tu licencia, nunca tu dirección ni tu semana.',
     send: 'Enviar postulación',
     sent: 'Postulación enviada',
+    notSent: 'No puedes postularte a este turno',
     alternatives: 'Estos sí encajan en tu semana',
   },
 };

@@ -59,7 +59,7 @@ export function DayRow({ week, day, isOpen, onPress }: DayRowProps): ReactNode {
       style={styles.row}
     >
       <Text weight="bold" style={styles.day}>
-        {format.weekday(day)}
+        {isOpen ? format.longWeekday(day) : format.weekday(day)}
       </Text>
       <View style={[styles.track, isOpen && styles.openTrack]}>
         {spans.map(({ from, to }) => (
@@ -72,9 +72,11 @@ export function DayRow({ week, day, isOpen, onPress }: DayRowProps): ReactNode {
           />
         ))}
       </View>
-      <Text color="quiet" align="right" style={styles.hours}>
-        {lines.join('\n')}
-      </Text>
+      {!isOpen && (
+        <Text color="quiet" align="right" style={styles.hours}>
+          {lines.join('\n')}
+        </Text>
+      )}
       <Icon
         name={isOpen ? 'chevron-down' : 'chevron-right'}
         size={16}
@@ -99,7 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: space.xs,
     backgroundColor: colors.track,
   },
-  openTrack: { backgroundColor: colors.card },
+  openTrack: { marginHorizontal: space.sm, backgroundColor: colors.card },
   span: {
     position: 'absolute',
     height: '100%',

@@ -1,0 +1,28 @@
+import { stateName } from '@mendshift/contract/places';
+import type { ShiftDetail } from '@mendshift/contract/shifts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { toLanguage } from '@/locales';
+
+export function LicenseNote({ shift }: { shift: ShiftDetail }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const state = stateName(shift.facility.state, toLanguage(i18n.language));
+  const isCovered = shift.license === 'covers';
+  const key =
+    isCovered && shift.type === 'full_time'
+      ? 'covers_full_time'
+      : shift.license;
+  return (
+    <InfoRow
+      icon={isCovered ? 'check-circle' : 'alert-triangle'}
+      color={isCovered ? 'text' : 'warning'}
+      iconColor={isCovered ? 'success' : 'warning'}
+    >
+      {t(`shiftDetail.license.${key}`, {
+        state,
+        count: shift.dayCount,
+      })}
+    </InfoRow>
+  );
+}

@@ -1,0 +1,105 @@
+import type { FeedShift } from '@mendshift/contract/shifts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { InfoRow } from '@/components/ui/InfoRow';
+import { Rating } from '@/components/ui/Rating';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { MatchRing } from '@/features/matching/components/MatchRing';
+import { MatchTag } from '@/features/matching/components/MatchTag';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/theme';
+import { salaryRange } from '../helpers/salary';
+import { useShiftWords } from '../useShiftWords';
+import { ProgressTag } from './ProgressTag';
+import { ShiftStateTag } from './ShiftStateTag';
+
+interface ShiftCardProps {
+  shift: FeedShift;
+  onPress: () => void;
+  selected?: boolean;
+  footer?: ReactNode;
+}
+
+export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useShiftWords();
+  return (
+    <Card {...card}>
+      <Row gap="md">
+        <MatchRing match={shift.match} />
+        <Stack gap="none" grow>
+          <Row align="flex-start">
+            <Text variant="heading" grow>
+              {words.title(shift)}
+            </Text>
+            <Pay shift={shift} />
+          </Row>
+          <Row>
+            <Row gap="xs" grow>
+              <Text color="quiet" numberOfLines={1}>
+                {shift.facility.name}
+              </Text>
+              <Rating value={shift.facility.ratingAvg} afterText />
+            </Row>
+            <PayNote total={shift.estimatedTotal} />
+          </Row>
+        </Stack>
+      </Row>
+      <Row align="flex-start">
+        <InfoRow icon="clock" grow>
+          {words.when(shift)}
+        </InfoRow>
+        {shift.distanceMiles !== null && (
+          <InfoRow icon="map-pin">
+            {t('feed.card.miles', { miles: format.miles(shift.distanceMiles) })}
+          </InfoRow>
+        )}
+      </Row>
+      <Row gap="xs" wrap>
+        <ProgressTag application={shift.application} />
+        <ShiftStateTag shift={shift} />
+        {shift.status === 'open' && <MatchTag match={shift.match} />}
+        <Tag label={words.type(shift)} />
+        {shift.saved && (
+          <Tag tone="info" icon="bookmark" label={t('feed.card.saved')} />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function Pay({ shift }: { shift: FeedShift }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (shift.hourlyRate === null)
+    return (
+      <Text variant="heading">{salaryRange(shift, format.shortMoney)}</Text>
+    );
+  return (
+    <Text variant="figure">
+      {format.money(shift.hourlyRate)}
+      <Text variant="caption" color="quiet">
+        {t('feed.card.perHour')}
+      </Text>
+    </Text>
+  );
+}
+
+/** On the smallest phones the estimate gives its room to the facility's name. */
+function PayNote({ total }: { total: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (useIsNarrow() && total !== null) return null;
+  return (
+    <Text variant="caption" color="quiet">
+      {total === null
+        ? t('feed.card.perYear')
+        : t('pay.estimate', { amount: format.money(Math.round(total)) })}
+    </Text>
+  );
+}
