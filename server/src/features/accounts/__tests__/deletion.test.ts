@@ -85,6 +85,7 @@ test('a clinician leaves only her name on her work, and an unsigned review', asy
     licenses: [{ number: 'PT-884420' }],
   });
   const day = await bookDay(facility, dana);
+  await say(dana, await aThread(facility, dana), 'A private message');
   await world.moveTo(secondReminder);
   await world.moveTo(thatEvening);
   await submitAndApprove(day);
@@ -94,7 +95,6 @@ test('a clinician leaves only her name on her work, and an unsigned review', asy
     comment: 'A kind team',
   });
   const application = await applyToNewShift(facility, dana);
-  await say(dana, await aThread(facility, dana), 'A private message');
   const personal = [
     dana.email,
     '5550177',
