@@ -4,7 +4,7 @@ import { sql, type Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '#platform/db/connect';
 import type { Facilities } from '#platform/db/schema';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import type { Caller } from '#platform/services';
@@ -49,7 +49,7 @@ export const getFacilityPage: Handler<
   };
 };
 
-const sortKey = z.tuple([z.iso.datetime().startsWith('2'), id]);
+const sortKey = z.tuple([instantKey, id]);
 
 export const listReviews: Handler<typeof reviewsRoutes.listReviews> = async (
   { params, query, caller },

@@ -3,20 +3,14 @@ import { id, type Page } from '@mendshift/contract/core';
 import type { Applicant, applicantRoutes } from '@mendshift/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import type { Caller, Services } from '#platform/services';
 import { applicantOrder, findApplicants } from './find-applicants';
 import { presentApplicants } from './present-applicants';
 
-const sortKey = z.tuple([
-  z.iso.datetime(),
-  id,
-  z.boolean(),
-  z.iso.datetime(),
-  id,
-]);
+const sortKey = z.tuple([instantKey, id, z.boolean(), instantKey, id]);
 
 interface PageCall {
   caller: Caller;

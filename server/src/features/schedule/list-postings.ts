@@ -3,12 +3,12 @@ import type { scheduleRoutes } from '@mendshift/contract/schedule';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { withShifts } from '#features/shifts/load-shifts';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { postingCoverage } from './coverage';
 import { postingEntryColumns, type EntryColumns } from './entry-columns';
 
-const sortKey = z.tuple([z.iso.datetime(), id]);
+const sortKey = z.tuple([instantKey, id]);
 
 export const listPostings: Handler<typeof scheduleRoutes.listPostings> = async (
   { query, caller },

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { dayHoursOf } from '#features/applications/day-hours';
 import { withShifts } from '#features/shifts/load-shifts';
 import type { WorkingDay } from '#features/shifts/plan-days';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { dayCoverage } from './coverage';
 import {
@@ -14,7 +14,7 @@ import {
   type EntryColumns,
 } from './entry-columns';
 
-const sortKey = z.tuple([localDate, z.iso.datetime(), id]);
+const sortKey = z.tuple([localDate, instantKey, id]);
 
 export const listWorkingDays: Handler<
   typeof scheduleRoutes.listWorkingDays

@@ -2,12 +2,12 @@ import { id } from '@mendshift/contract/core';
 import type { timesheetsRoutes } from '@mendshift/contract/timesheets';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { toTimesheet } from './present';
 import { isPartyTo, selectDays, type DayWithSheet } from './worked-days';
 
-const sortKey = z.tuple([z.iso.datetime().startsWith('2'), id]);
+const sortKey = z.tuple([instantKey, id]);
 const oldestFirst = { beyond: sql`>`, order: sql`asc` };
 const newestFirst = { beyond: sql`<`, order: sql`desc` };
 

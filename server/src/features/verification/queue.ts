@@ -5,7 +5,7 @@ import type {
 } from '@mendshift/contract/verification';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { loadAccounts } from './accounts';
 
@@ -23,7 +23,7 @@ const waiting = sql<Waiting>`(
     where verification = 'pending' and owner_id is not null order by submitted_at, owner_id)
 )`.as('waiting');
 
-const position = z.tuple([z.iso.datetime().startsWith('2'), id]);
+const position = z.tuple([instantKey, id]);
 
 export const listQueue: Handler<typeof verificationRoutes.listQueue> = async (
   { query: { role, cursor, limit } },

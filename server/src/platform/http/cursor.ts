@@ -1,8 +1,11 @@
 import type { Page } from '@mendshift/contract/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalid } from './refusal';
 
-/** The sort key that a page starts after. Dates travel as ISO text. */
+/** An instant in a sort key. ISO 8601 has a year 0, which PostgreSQL refuses. */
+export const instantKey = z.iso.datetime().startsWith('2');
+
+/** The sort key that a page starts after. */
 export function readCursor<Key>(
   cursor: string | undefined,
   key: z.ZodType<Key>,

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { licenseCovers } from '#features/clinicians/license-covers';
 import { loadShifts } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
 import type { LockedApplication } from '../locks';
@@ -104,7 +104,7 @@ export async function findMyApplications(
   });
 }
 
-const cursorKey = z.tuple([z.boolean(), z.iso.datetime().startsWith('2'), id]);
+const cursorKey = z.tuple([z.boolean(), instantKey, id]);
 
 export const listMyApplications: Handler<
   typeof myShiftsRoutes.listMyApplications

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { withShifts } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
@@ -91,7 +91,7 @@ export const getBooking: Handler<typeof bookingRoutes.getBooking> = async (
   return booking;
 };
 
-const cursorKey = z.tuple([z.iso.datetime().startsWith('2'), id]);
+const cursorKey = z.tuple([instantKey, id]);
 
 export const listMyBookings: Handler<
   typeof myShiftsRoutes.listMyBookings

@@ -6,7 +6,7 @@ import type {
 } from '@mendshift/contract/shifts';
 import { z } from 'zod';
 import type { Position } from '#features/matching/rank';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Services } from '#platform/services';
 import { findCards } from './cards';
 import { readSearch } from './read-search';
@@ -14,13 +14,7 @@ import { readSearch } from './read-search';
 /** It names its sort, since a position in one order means nothing in another. */
 function cursorKey(sort: FeedSort): z.ZodType<Position> {
   return z
-    .tuple([
-      z.literal(sort),
-      z.literal([0, 1]),
-      z.number(),
-      z.iso.datetime(),
-      id,
-    ])
+    .tuple([z.literal(sort), z.literal([0, 1]), z.number(), instantKey, id])
     .transform(([, tier, rank, startsAt, shiftId]) => ({
       tier,
       rank,

@@ -3,7 +3,7 @@ import type { FeedShift } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { loadSeeker } from '#features/preferences/seeker';
-import { readCursor, toPage } from '#platform/http/cursor';
+import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import { notFound } from '#platform/http/refusal';
 import type { Services } from '#platform/services';
 import { loadCards } from './cards';
@@ -39,7 +39,7 @@ export async function unsaveShift(
 }
 
 const cursorKey = z.tuple([
-  z.iso.datetime().transform((savedAt) => new Date(savedAt)),
+  instantKey.transform((savedAt) => new Date(savedAt)),
   id,
 ]);
 
