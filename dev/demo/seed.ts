@@ -2,6 +2,7 @@ import { before } from '../../server/src/platform/clock';
 import type { World } from '../../server/test/world';
 import { DemoCalendar } from './calendar';
 import { addCast } from './cast';
+import { chats } from './chats';
 import { openings } from './openings';
 import { pastWork } from './past-work';
 import { play } from './timeline';
@@ -19,6 +20,7 @@ export async function seedDemo(world: World, now: Date): Promise<void> {
     timesheets,
     cedarsWeek,
     danasWeek,
+    chats,
     openings,
     verificationQueue,
   ];

@@ -3,6 +3,7 @@ import type { TabItem } from '@/components/shell/TabButton';
 import { tabIcons, tabsByRole, type TabName } from '@/constants/tabs';
 import { useSummarizeMyShiftsQuery } from '@/features/applications/api';
 import { useUser } from '@/features/auth/useUser';
+import { useCountUnreadThreadsQuery } from '@/features/chat/api';
 import { useCountUnreadAlertsQuery } from '@/features/notifications/api';
 import { useSummarizeScheduleQuery } from '@/features/schedule/api';
 import { useCountQueueQuery } from '@/features/verification/api';
@@ -10,6 +11,9 @@ import { useCountQueueQuery } from '@/features/verification/api';
 function useBadges(): Partial<Record<TabName, number>> {
   const { role } = useUser();
   const alerts = useCountUnreadAlertsQuery();
+  const threads = useCountUnreadThreadsQuery(undefined, {
+    skip: role === 'admin',
+  });
   const myShifts = useSummarizeMyShiftsQuery(undefined, {
     skip: role !== 'clinician',
   });
@@ -23,6 +27,7 @@ function useBadges(): Partial<Record<TabName, number>> {
   return {
     Queue: queue && queue.clinician + queue.facility,
     Alerts: alerts.data?.count,
+    Chat: threads.data?.count,
     MyShifts: myShifts.data?.offers.length,
     Applicants: schedule.data?.applicants.applied,
   };

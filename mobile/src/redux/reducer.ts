@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { sessionSlice, signedOut } from '@/features/auth/sessionSlice';
+import { outboxSlice } from '@/features/chat/outboxSlice';
 import { feedOriginSlice } from '@/features/shifts/feedOriginSlice';
 import { lastFeedSlice } from '@/features/shifts/lastFeedSlice';
 import { api } from '@/services/api';
@@ -11,6 +12,7 @@ const slices = combineSlices(
   sessionSlice,
   feedOriginSlice,
   lastFeedSlice,
+  outboxSlice,
 );
 
 /** The slices that are never written to the device. All others are kept across restarts. */

@@ -128,7 +128,7 @@ export function AlertCard({
 
 /** "Name · day · hours" is too long for a phone, and would wrap in the middle of the hours. */
 function breakAfterName(body: string): string {
-  return body.replace(/ · (?=.* · )/, '\n');
+  return body.replace(/^(.{5,}?) · (?=.* · )/, '$1\n');
 }
 
 function Change({ before, after }: Notification['changes'][number]): ReactNode {
