@@ -6,7 +6,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Split } from '@/components/ui/Split';
 import type { ScreenProps } from '@/constants/screens';
-import { useSummarizeMyShiftsQuery } from '@/features/applications/api';
+import {
+  followTheClock,
+  useSummarizeMyShiftsQuery,
+} from '@/features/applications/api';
 import { ApplicationCard } from '@/features/applications/components/ApplicationCard';
 import { ApplicationPane } from '@/features/applications/components/ApplicationPane';
 import { BookingPane } from '@/features/applications/components/BookingPane';
@@ -39,7 +42,10 @@ export function MyShiftsScreen({
   const { t } = useTranslation();
   const go = useGo();
   const isWide = useIsWide();
-  const { data: summary, refetch } = useSummarizeMyShiftsQuery();
+  const { data: summary, refetch } = useSummarizeMyShiftsQuery(
+    undefined,
+    followTheClock,
+  );
   const segment =
     segments.find((name) => name === params?.segment) ?? 'upcoming';
   const selected = isWide ? params?.selected : undefined;

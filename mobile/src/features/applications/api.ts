@@ -62,3 +62,9 @@ export const {
   useRepostRestMutation,
   useRepostDayMutation,
 } = applicationsApi;
+
+/** For reads of booked days, which start and end without any write that would announce it. */
+export const followTheClock = {
+  pollingInterval: 60_000,
+  skipPollingIfUnfocused: true,
+};

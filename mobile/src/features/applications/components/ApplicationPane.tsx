@@ -11,12 +11,10 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pane } from '@/components/ui/Pane';
 import { QueryState } from '@/components/ui/QueryState';
-import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { MessageButton } from '@/features/chat/components/MessageButton';
 import { PayBreakdown } from '@/features/shifts/components/PayBreakdown';
 import { ShiftCard } from '@/features/shifts/components/ShiftCard';
 import { useShiftWords } from '@/features/shifts/useShiftWords';
@@ -97,24 +95,24 @@ function Outlook({
     application;
   return (
     <>
-      <Row align="flex-start">
-        <Stack grow>
-          <WorkHeading large work={application} when={words.when(shift)}>
-            <StatusTag status={status} closedReason={closedReason} />
-            <Tag tone="info" label={words.type(shift)} />
-          </WorkHeading>
-          {shift.type !== 'per_diem' && (
-            <InfoRow icon="repeat">{words.weekdays(shift)}</InfoRow>
-          )}
-        </Stack>
-        <MessageButton shiftId={shift.id} />
-      </Row>
+      <Stack gap="sm">
+        <WorkHeading large work={application} when={words.when(shift)}>
+          <StatusTag status={status} closedReason={closedReason} />
+          <Tag tone="info" label={words.type(shift)} />
+        </WorkHeading>
+        {shift.type !== 'per_diem' && (
+          <InfoRow icon="repeat">{words.weekdays(shift)}</InfoRow>
+        )}
+      </Stack>
       {offer && (
         <Card
           tone="warning"
           title={t('myShifts.offer.from', { facility: shift.facility.name })}
         >
-          <OfferNotes offer={offer} />
+          {/* A missing license has its own banner, with the way to add one. */}
+          <OfferNotes
+            offer={application.licensed ? offer : { ...offer, blocked: null }}
+          />
         </Card>
       )}
       {closedReason && (

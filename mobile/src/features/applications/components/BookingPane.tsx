@@ -8,10 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pane } from '@/components/ui/Pane';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { MessageButton } from '@/features/chat/components/MessageButton';
 import { useFormat } from '@/hooks/useFormat';
 import { useGo } from '@/hooks/useGo';
 import { useGetBookingQuery } from '../api';
@@ -57,14 +55,10 @@ function Details({ booking }: { booking: Booking }): ReactNode {
   const openApplication = (): void => go.to('Application', { applicationId });
   return (
     <>
-      <Row align="flex-start">
-        <Stack grow>
-          <WorkHeading large work={booking} when={format.when(booking)}>
-            <DayTags day={booking} />
-          </WorkHeading>
-        </Stack>
-        <MessageButton shiftId={shift.id} />
-      </Row>
+      <WorkHeading large work={booking} when={format.when(booking)}>
+        <DayTags day={booking} />
+      </WorkHeading>
+
       {phase === 'no_show' && (
         <Banner
           tone="danger"

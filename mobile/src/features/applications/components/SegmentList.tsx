@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useNow';
 import {
+  followTheClock,
   useListMyApplicationsInfiniteQuery,
   useListMyBookingsInfiniteQuery,
 } from '../api';
@@ -39,12 +40,6 @@ interface ListProps {
   /** Refreshes what the header shows. */
   onRefresh: () => unknown;
 }
-
-// Days start and end without any write that would announce it.
-const followTheClock = {
-  pollingInterval: 60_000,
-  skipPollingIfUnfocused: true,
-};
 
 const emptyIcons: Record<Segment, IconName> = {
   saved: 'bookmark',

@@ -5,6 +5,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MessageButton } from '@/features/chat/components/MessageButton';
 import { useShiftWords } from '@/features/shifts/useShiftWords';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -32,26 +33,35 @@ export function WorkHeading({
     distanceMiles === null
       ? []
       : [t('feed.card.miles', { miles: format.miles(distanceMiles) })];
+  const tags = (
+    <Row gap="xs" wrap>
+      {children}
+    </Row>
+  );
   return (
     <Stack gap="sm">
-      <Row gap="xs" wrap>
-        {children}
-      </Row>
-      <Row align="flex-start">
-        <Stack gap="xs" grow>
-          {large ? (
-            <Text role="heading" aria-level={2} variant="headline">
-              {title}
-            </Text>
-          ) : (
+      {!large && tags}
+      <Stack gap="xs">
+        {large ? (
+          <Row align="flex-start">
+            <Stack gap="sm" grow>
+              {tags}
+              <Text role="heading" aria-level={2} variant="headline">
+                {title}
+              </Text>
+            </Stack>
+            <MessageButton shiftId={shift.id} />
+          </Row>
+        ) : (
+          <Row gap="xs" justify="space-between" wrap>
             <Text variant="heading">{title}</Text>
-          )}
-          <Text color="quiet">
-            {[shift.facility.name, ...distance].join(' · ')}
-          </Text>
-        </Stack>
-        {amount ? <Text variant="heading">{amount}</Text> : null}
-      </Row>
+            {amount ? <Text variant="heading">{amount}</Text> : null}
+          </Row>
+        )}
+        <Text color="quiet">
+          {[shift.facility.name, ...distance].join(' · ')}
+        </Text>
+      </Stack>
       <InfoRow icon="clock">{when}</InfoRow>
     </Stack>
   );
