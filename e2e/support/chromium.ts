@@ -16,7 +16,26 @@ function findChromium() {
   return path;
 }
 
+const unwantedFeatures = [
+  // Each new window would start a renderer for its address bar, which costs more than loading the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats those that keep Chromium off the network and steady.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${unwantedFeatures.join()}`,
+  ],
 };
