@@ -97,7 +97,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   card: { borderRadius: radius.card, borderWidth: 1 },
   plain: {
     backgroundColor: colors.card,
-    borderColor: colors.card,
+    borderColor: colors.track,
     boxShadow: shadows.card,
   },
   selected: {

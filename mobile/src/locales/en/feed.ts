@@ -34,12 +34,6 @@ export const feed = {
     from: 'From {{date}}',
     urgent: 'Urgent',
     saved: 'Saved',
-    progress: {
-      applied: 'Applied',
-      shortlisted: 'Shortlisted',
-      offered: 'Offered',
-      accepted: 'Booked',
-    },
     closed: {
       filled: 'Filled',
       cancelled: 'Cancelled',

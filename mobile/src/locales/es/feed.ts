@@ -36,12 +36,6 @@ export const feed: typeof en = {
     from: 'Desde el {{date}}',
     urgent: 'Urgente',
     saved: 'Guardado',
-    progress: {
-      applied: 'Te postulaste',
-      shortlisted: 'En preselección',
-      offered: 'Con oferta',
-      accepted: 'Reservado',
-    },
     closed: {
       filled: 'Cubierto',
       cancelled: 'Cancelado',

@@ -11,7 +11,7 @@ export const shiftDetail: typeof en = {
   endsNextDay: 'Termina al día siguiente',
   pay: {
     rate: 'Tarifa por hora',
-    total: 'Total · {{hours, number}} h',
+    total: 'Total est. · {{hours, number}} h',
     salary: 'Salario anual',
     sum_one: '{{rate}} × {{duration}}',
     sum_other: '{{rate}} × {{duration}} en {{count}} días',

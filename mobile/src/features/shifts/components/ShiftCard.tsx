@@ -8,13 +8,14 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { StatusTag } from '@/features/applications/components/StatusTag';
 import { MatchRing } from '@/features/matching/components/MatchRing';
 import { MatchTag } from '@/features/matching/components/MatchTag';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrow } from '@/theme';
+import { isAlive } from '../helpers/application';
 import { salaryRange } from '../helpers/salary';
 import { useShiftWords } from '../useShiftWords';
-import { ProgressTag } from './ProgressTag';
 import { ShiftStateTag } from './ShiftStateTag';
 
 interface ShiftCardProps {
@@ -61,11 +62,13 @@ export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
         )}
       </Row>
       <Row gap="xs" wrap>
-        <ProgressTag application={shift.application} />
+        {isAlive(shift.application) && (
+          <StatusTag status={shift.application.status} />
+        )}
         <ShiftStateTag shift={shift} />
         {shift.status === 'open' && <MatchTag match={shift.match} />}
         <Tag label={words.type(shift)} />
-        {shift.saved && (
+        {shift.saved && !shift.application && (
           <Tag tone="info" icon="bookmark" label={t('feed.card.saved')} />
         )}
       </Row>

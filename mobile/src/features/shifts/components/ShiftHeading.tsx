@@ -9,9 +9,10 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { StatusTag } from '@/features/applications/components/StatusTag';
 import { useFormat } from '@/hooks/useFormat';
+import { isAlive } from '../helpers/application';
 import { useShiftWords } from '../useShiftWords';
-import { ProgressTag } from './ProgressTag';
 import { ShiftStateTag } from './ShiftStateTag';
 
 interface ShiftHeadingProps {
@@ -29,7 +30,9 @@ export function ShiftHeading({
   return (
     <Stack gap="sm">
       <Row gap="xs" wrap>
-        <ProgressTag application={shift.application} />
+        {isAlive(shift.application) && (
+          <StatusTag status={shift.application.status} />
+        )}
         <ShiftStateTag shift={shift} />
         <Tag tone="info" label={words.type(shift)} />
         {shift.status === 'open' && (
