@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 
-export const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Keeps Expo's tools from calling its servers or downloading anything. */
 export const expoEnv = {
