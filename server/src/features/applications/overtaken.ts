@@ -1,4 +1,5 @@
 import { applicationEvents } from '#features/notifications/catalogue/applications';
+import { reminderEvents } from '#features/notifications/catalogue/reminders';
 import { retract } from '#features/notifications/retract';
 import type { Tx } from '#platform/db/transact';
 
@@ -7,16 +8,27 @@ const {
   applicationReceived,
   applicationWithdrawn,
   attendanceConfirmed,
+  bookingChanged,
+  bookingConfirmed,
   noShowMarked,
   offerAccepted,
   offerLapsed,
   runningLate,
+  shortlisted,
+  termsChanged,
 } = applicationEvents;
 
 const overtaken = {
   applying: [applicationClosed, applicationWithdrawn, offerLapsed],
   closing: [applicationReceived, offerAccepted],
   new_plans: [attendanceConfirmed, runningLate],
+  new_time: [
+    shortlisted,
+    termsChanged,
+    bookingConfirmed,
+    bookingChanged,
+    reminderEvents.changeUnseen,
+  ],
   undoing_no_show: [noShowMarked],
 };
 
@@ -32,6 +44,6 @@ export function dropOvertaken(
   return retract(tx, {
     refIds: applicationIds,
     events: overtaken[turn],
-    because: 'settled',
+    because: turn === 'new_time' ? 'changed' : 'settled',
   });
 }

@@ -51,7 +51,10 @@ function nearby(condition: Sql, since: Sql): Sql {
 /** Urgency waives her weekly windows and nothing else. */
 const suitsHerWeek = sql`(s.urgent or ${insideWindows})`;
 
-/** She knows of a posting once she has applied or been alerted, until it turns urgent or its alerts are retracted. */
+/**
+ * She knows of a posting if she has applied to it or it covers days that she left. She also knows of it once
+ * alerted, until it turns urgent or its alerts are retracted.
+ */
 function isNews(shiftId: string | null): Sql {
   const alertedBy = ({ name }: { name: string }): Sql => sql`(
     select n.user_id from events e join notifications n on n.event_id = e.id
@@ -59,6 +62,10 @@ function isNews(shiftId: string | null): Sql {
   )`;
   return sql`
     me.id not in (select clinician_id from applications where shift_id = (select ${shiftId}::uuid))
+    and me.id not in (
+      select b.clinician_id from reposts r join bookings b on b.shift_id = r.contract_id
+      where r.shift_id = (select ${shiftId}::uuid) and b.status = 'cancelled' and b.id = coalesce(r.booking_id, b.id)
+    )
     and me.id not in ${alertedBy(shiftEvents.urgent)}
     and (s.urgent or me.id not in ${alertedBy(shiftEvents.newShift)})`;
 }

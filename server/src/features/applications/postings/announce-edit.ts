@@ -11,6 +11,7 @@ import { nextCalendarEntry } from '../bookings/calendar-entry';
 import { keptDays } from '../bookings/days';
 import type { FullShift, Held, LockedApplication } from '../locks';
 import { tellClinician, tellClinicians } from '../notices';
+import { dropOvertaken } from '../overtaken';
 import { offerExpiry } from '../rules';
 import type { MovedDay } from './rebook';
 
@@ -41,6 +42,12 @@ export async function tellApplicants(
   applicants: LockedApplication[],
   revision: Revision,
 ): Promise<void> {
+  if (revision.hasNewTime)
+    await dropOvertaken(
+      tx,
+      applicants.map(({ id }) => id),
+      'new_time',
+    );
   const notices = [];
   for (const application of applicants) {
     const expiry = await retimeOffer(tx, { shift, application });
@@ -69,6 +76,7 @@ export async function tellBooked(
     .filter(({ startsAt }) => startsAt > tx.now)
     .at(-1);
   if (!lastDay && !affectsFrom) return;
+  if (affectsFrom) await dropOvertaken(tx, [application.id], 'new_time');
 
   const ownRate = toDollars(lastDay?.rateCents ?? 0);
   const facts: BookingRevision = {

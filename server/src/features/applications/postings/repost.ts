@@ -28,12 +28,10 @@ export const repostDay: Handler<typeof postingChangeRoutes.repostDay> = (
       { ...shift, type: 'per_diem' },
       { date: day.date, headcount: 1, urgent: true },
     );
-    const repost = await publishShift(tx, facility, posting);
-    await tx
-      .insertInto('reposts')
-      .values({ shiftId: repost.id, contractId: shift.id, bookingId: day.id })
-      .execute();
-    return repost;
+    return publishShift(tx, facility, posting, {
+      contractId: shift.id,
+      bookingId: day.id,
+    });
   });
 
 export const repostRest: Handler<typeof postingChangeRoutes.repostRest> = (
@@ -54,14 +52,9 @@ export const repostRest: Handler<typeof postingChangeRoutes.repostRest> = (
     if (!next || headcount === 0) throw conflict('nothing_to_repost');
 
     const type = later.length > 0 ? shift.type : 'per_diem';
-    const repost = await publishShift(
-      tx,
-      facility,
-      applyEdit({ ...shift, type }, { date: next.date, headcount }),
+    const posting = applyEdit(
+      { ...shift, type },
+      { date: next.date, headcount },
     );
-    await tx
-      .insertInto('reposts')
-      .values({ shiftId: repost.id, contractId: shift.id })
-      .execute();
-    return repost;
+    return publishShift(tx, facility, posting, { contractId: shift.id });
   });
