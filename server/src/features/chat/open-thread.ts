@@ -89,15 +89,27 @@ export const openThread: Handler<typeof chatRoutes.openThread> = async (
   return loadThread(db, party, id);
 };
 
-/** Every application opens a thread, and most are never used. Either side can open one again. */
+/**
+ * Every application opens a thread, and most are never used. After a week an empty one goes, or gets another week
+ * while the posting that she applied to lasts. Either side can open it again.
+ */
 export const forgetEmptyThreads: Job = {
   name: 'forget_empty_threads',
   run: async ({ db, clock }) => {
-    await db
-      .deleteFrom('threads')
-      .where('lastNumber', '=', 0)
-      .where('lastMessageAt', '<', before(clock.now(), { days: 7 }))
-      .execute();
+    const now = clock.now();
+    const isIdle = sql`last_number = 0 and last_message_at < ${before(now, { days: 7 })}`;
+    await sql`
+      with kept as (
+        update threads t set last_message_at = ${now}
+        where ${isIdle} and exists (
+          select from applications a join shifts s on s.id = a.shift_id
+          where (a.shift_id, a.clinician_id) = (t.shift_id, t.clinician_id) and s.status in ('open', 'filled')
+        )
+        returning id
+      )
+      delete from threads where ${isIdle} and id not in (table kept)`.execute(
+      db,
+    );
     return false;
   },
 };

@@ -68,7 +68,7 @@ test('a facility can write to a past applicant about any posting of its own, or 
   ).toMatchObject({ status: 404 });
 });
 
-test('threads run unread first, then by latest message, and unused ones go after a week', async ({
+test('threads run unread first, then by latest message, and unused ones go once their posting is over', async ({
   world,
 }) => {
   const facility = await aFacility(world);
@@ -94,6 +94,8 @@ test('threads run unread first, then by latest message, and unused ones go after
   expect(await facility.call(chatRoutes.countUnreadThreads)).toEqual({
     count: 2,
   });
+  await world.advance({ days: 8 });
+  expect(await threadIds(facility)).toContain(unused.id);
   await world.advance({ days: 8 });
   expect(await threadIds(facility)).toEqual([latest.id, older.id, unread.id]);
 });
