@@ -38,6 +38,7 @@ const breakMinutes = wholeNumber(0, 240);
 const hourlyRate = dollars(1, 2000);
 const salary = dollars(1000, 1_000_000);
 
+const usualDays = weekdays.default([1, 2, 3, 4, 5]);
 const hours = z.object({
   ...dailyFields,
   breakMinutes: breakMinutes.default(0),
@@ -46,9 +47,12 @@ const perDiemHours = hours.extend({ type: z.literal('per_diem') });
 const contractHours = hours.extend({
   type: z.literal('short_term'),
   endDate: localDate,
-  weekdays,
+  weekdays: usualDays,
 });
-const fullTimeHours = hours.extend({ type: z.literal('full_time'), weekdays });
+const fullTimeHours = hours.extend({
+  type: z.literal('full_time'),
+  weekdays: usualDays,
+});
 const anyHours = z.discriminatedUnion(
   'type',
   [perDiemHours, contractHours, fullTimeHours],

@@ -248,3 +248,11 @@ test('mistakes in several fields are all named at once', async ({ world }) => {
     hourlyRate: 'Fill this in.',
   });
 });
+
+test('weekdays that are left out are Monday to Friday', async ({ world }) => {
+  const facility = await aFacility(world);
+  for (const posting of [contract, fullTime])
+    expect(
+      await postShift(facility, { ...posting, weekdays: undefined }),
+    ).toMatchObject({ weekdays: [1, 2, 3, 4, 5] });
+});
