@@ -3,6 +3,8 @@ import {
   cancelFacilityPostings,
   withdrawOpenApplications,
 } from '#features/applications/close-work';
+import { lockClinician } from '#features/clinicians/lock-clinician';
+import { findVerifiers } from '#features/verification/tell-verifiers';
 import { transact, type Tx } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
@@ -11,13 +13,13 @@ import type { Caller } from '#platform/services';
 import { findDeletionBlocker } from './deletion-blocker';
 import { eraseClinician, eraseFacility, eraseUser } from './erase';
 
-/** Takes the rows that accepting an offer also takes, so that no booking can land after the check. */
+/** Takes the rows that a new booking or timesheet also takes, so that neither can land after the check. */
 async function lockAccount(tx: Tx, { id, facilityId }: Caller): Promise<void> {
   await tx
     .selectFrom('facilities')
     .select('id')
     .where('id', '=', facilityId)
-    .forNoKeyUpdate()
+    .forUpdate()
     .execute();
   await tx
     .selectFrom('shifts')
@@ -27,25 +29,7 @@ async function lockAccount(tx: Tx, { id, facilityId }: Caller): Promise<void> {
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  await tx
-    .selectFrom('clinicians')
-    .select('id')
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .execute();
-}
-
-async function refreshVerifiers(tx: Tx): Promise<void> {
-  const verifiers = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'admin')
-    .execute();
-  await announceChange(
-    tx,
-    verifiers.map(({ id }) => id),
-    ['verifications', 'notifications'],
-  );
+  await lockClinician(tx, id);
 }
 
 export const deleteAccount: Handler<typeof accountRoutes.deleteAccount> = (
@@ -66,5 +50,8 @@ export const deleteAccount: Handler<typeof accountRoutes.deleteAccount> = (
       await eraseFacility(tx, caller.facilityId);
     }
     await eraseUser(tx, caller);
-    await refreshVerifiers(tx);
+    await announceChange(tx, await findVerifiers(tx), [
+      'verifications',
+      'notifications',
+    ]);
   });

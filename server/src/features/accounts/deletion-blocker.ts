@@ -1,6 +1,6 @@
 import type { RefusalCode } from '@mendshift/contract/core';
 import { sql } from 'kysely';
-import { isPartyTo } from '#features/timesheets/worked-days';
+import { isPartyTo } from '#features/applications/visibility';
 import type { Db } from '#platform/db/connect';
 import type { Caller } from '#platform/services';
 

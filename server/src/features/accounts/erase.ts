@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
+import { isPartyTo } from '#features/applications/visibility';
 import { endSessions } from '#features/auth/sessions';
+import { applicationEvents } from '#features/notifications/catalogue/applications';
 import { catalogue } from '#features/notifications/catalogue/index';
-import { isPartyTo } from '#features/timesheets/worked-days';
 import type { Tx } from '#platform/db/transact';
 import type { Caller } from '#platform/services';
+
+const { calledOut, callOutSent } = applicationEvents;
 
 const reminderNames = catalogue
   .filter(({ kind }) => kind === 'reminder')
@@ -25,6 +28,11 @@ export async function eraseClinician(tx: Tx, id: string): Promise<void> {
     })
     .where('clinicianId', '=', id)
     .execute();
+  await sql`
+    update events e set data = data || '{"note": null}' from applications a
+    where e.ref_id = a.id and a.clinician_id = ${id} and e.name in (${calledOut.name}, ${callOutSent.name})`.execute(
+    tx,
+  );
   await tx
     .updateTable('reviews')
     .set({ clinicianId: null, applicationId: null })
@@ -81,8 +89,8 @@ export async function eraseUser(tx: Tx, caller: Caller): Promise<void> {
   await tx.deleteFrom('events').where('refId', '=', caller.id).execute();
   // Reminders in the other side's inbox give this one's phone number.
   await sql`
-    delete from events e using bookings b
-    where e.ref_id = b.id and ${isPartyTo('b', caller)} and e.name = any(${reminderNames})`.execute(
+    delete from events e using bookings b, unnest(array[b.id, b.application_id]) subject
+    where e.ref_id = subject and ${isPartyTo('b', caller)} and e.name = any(${reminderNames})`.execute(
     tx,
   );
   await sql`delete from sign_in_codes where email = (select email from users where id = ${caller.id})`.execute(

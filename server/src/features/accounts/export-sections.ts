@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { isPartyTo } from '#features/timesheets/worked-days';
+import { isPartyTo, reasonFor } from '#features/applications/visibility';
 import type { Caller } from '#platform/services';
 
 type Sections = Record<string, RawBuilder<unknown>>;
@@ -62,7 +62,8 @@ function work(caller: Caller): Sections {
   return {
     verification: sql`select verdict, reason, decided_at from verification_decisions where user_id = ${caller.id} order by id`,
     applications: sql`
-      select b.id, b.shift_id, f.name as facility, c.name as clinician, b.note, b.status, b.closed_reason, b.created_at, b.updated_at
+      select b.id, b.shift_id, f.name as facility, c.name as clinician, b.note, b.status,
+        ${reasonFor(caller)} as closed_reason, b.created_at, b.updated_at
       from applications b join facilities f on f.id = b.facility_id join clinicians c on c.id = b.clinician_id
       where ${isPartyTo('b', caller)} order by b.created_at`,
     bookings: sql`

@@ -2,12 +2,14 @@ import { openStatuses } from '@mendshift/contract/applications';
 import { addressLine } from '@mendshift/contract/places';
 import type { Shift } from '@mendshift/contract/shifts';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { lockClinician } from '#features/clinicians/lock-clinician';
 import { loadShift } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
 import type { Applications, Bookings, Clinicians } from '#platform/db/schema';
 import type { Tx } from '#platform/db/transact';
 import { notFound } from '#platform/http/refusal';
 import type { Caller } from '#platform/services';
+import { isPartyTo } from './visibility';
 
 // Locks are taken in one order: posting, clinicians, applications, bookings.
 
@@ -32,13 +34,6 @@ export interface Held {
 
 /** Of `applications as a`. */
 export const isOpenApplication = sql<boolean>`a.status in (${sql.join(openStatuses.map((status) => sql.lit(status)))})`;
-
-/** Of an application or a booking. */
-export function belongsTo(caller: Caller): RawBuilder<boolean> {
-  return caller.role === 'clinician'
-    ? sql`clinician_id = ${caller.id}`
-    : sql`facility_id = ${caller.facilityId}`;
-}
 
 export async function loadFullShift(db: Db, id: string): Promise<FullShift> {
   const { ownerId, phone, arrivalNotes, ...address } = await db
@@ -82,19 +77,6 @@ export async function lockOwnShift(
   const shift = await lockShift(tx, id);
   if (shift.ownerId !== caller.id) throw notFound();
   return shift;
-}
-
-/** Undefined before her profile is set up. */
-export function lockClinician(
-  tx: Tx,
-  id: string,
-): Promise<Applicant | undefined> {
-  return tx
-    .selectFrom('clinicians')
-    .select(['name', 'discipline', 'verification'])
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
 }
 
 /** The `applications as a` that meet a condition. */
@@ -145,7 +127,7 @@ export async function holdApplication(
     .selectFrom('applications')
     .select(['shiftId', 'clinicianId'])
     .where('id', '=', id)
-    .where(belongsTo(caller))
+    .where(isPartyTo('applications', caller))
     .executeTakeFirstOrThrow(notFound);
   const shift = await lockShift(tx, shiftId);
   await lockClinician(tx, clinicianId);

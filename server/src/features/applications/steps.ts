@@ -13,14 +13,10 @@ import type { Applications } from '#platform/db/schema';
 import { transact, type Tx } from '#platform/db/transact';
 import { conflict, notFound } from '#platform/http/refusal';
 import type { Caller, Services } from '#platform/services';
-import {
-  belongsTo,
-  holdApplication,
-  type Held,
-  type LockedApplication,
-} from './locks';
+import { holdApplication, type Held, type LockedApplication } from './locks';
 import { dropOvertaken } from './overtaken';
 import { canTake, type Step } from './rules';
+import { isPartyTo, reasonFor } from './visibility';
 
 interface Closing {
   status: ApplicationStatus;
@@ -135,16 +131,14 @@ export async function loadApplication(
   id: string,
   caller: Caller,
 ): Promise<Application> {
-  const row = await db
+  const { reason, ...row } = await db
     .selectFrom('applications')
     .selectAll()
+    .select(reasonFor(caller).as('reason'))
     .where('id', '=', id)
-    .where(belongsTo(caller))
+    .where(isPartyTo('applications', caller))
     .executeTakeFirstOrThrow(notFound);
-  // That she took other work is hers to tell.
-  const isPrivate =
-    caller.role === 'facility' && row.closedReason === 'booked_elsewhere';
-  return toApplication(isPrivate ? { ...row, closedReason: 'withdrew' } : row);
+  return toApplication({ ...row, closedReason: reason });
 }
 
 function refusalFor({ closedReason }: LockedApplication): RefusalCode {

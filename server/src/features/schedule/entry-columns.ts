@@ -1,6 +1,7 @@
 import type { ScheduleEntry } from '@mendshift/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
 import { canRepostDay } from '#features/applications/gaps';
+import { isOpenApplication } from '#features/applications/locks';
 
 export type EntryColumns = Pick<
   ScheduleEntry,
@@ -16,7 +17,7 @@ export function entryColumns(
 ): RawBuilder<unknown> {
   return sql`
     s.id as shift_id,
-    (select count(*) from applications where shift_id = s.id and status in ('applied', 'shortlisted', 'offered')) as applicant_count,
+    (select count(*) from applications as a where shift_id = s.id and ${isOpenApplication}) as applicant_count,
     (select count(distinct b.date) from bookings as b where b.shift_id = s.id and ${bookingCounts} and ${canRepostDay(now)}) as days_to_cover,
     (select coalesce(json_agg(member order by member.name), '[]') from (
       select distinct on (b.application_id) b.application_id, c.name, b.answer

@@ -1,5 +1,6 @@
 import type { Applicant, VisibleStanding } from '@mendshift/contract/schedule';
 import { sql, type RawBuilder } from 'kysely';
+import { reasonForFacility } from '#features/applications/visibility';
 import { licenseCovers } from '#features/clinicians/license-covers';
 import type { Db } from '#platform/db/connect';
 
@@ -13,10 +14,6 @@ export interface ApplicantRow
   offerExpiresAt: Date | null;
 }
 
-/** That she took other work is hers to tell, so the facility sees only that she withdrew. */
-export const visibleReason = sql<VisibleStanding['closedReason']>`
-  case closed_reason when 'booked_elsewhere' then 'withdrew' else closed_reason end`;
-
 export const applicantOrder = sql`s.starts_at, s.id, a.closed_reason is not null, a.created_at, a.id`;
 
 /** A facility's `applications as a` that meet a condition, in `applicantOrder`. */
@@ -27,7 +24,7 @@ export async function findApplicants(
   limit: number,
 ): Promise<ApplicantRow[]> {
   const { rows } = await sql<ApplicantRow>`
-    select a.id, a.shift_id, a.status, ${visibleReason} as closed_reason, a.note, a.offer_expires_at, a.created_at, s.starts_at,
+    select a.id, a.shift_id, a.status, ${reasonForFacility} as closed_reason, a.note, a.offer_expires_at, a.created_at, s.starts_at,
       (select json_build_object(
         'id', c.id, 'name', c.name, 'discipline', c.discipline, 'specialties', c.specialties, 'yearsExp', c.years_exp,
         'phone', case when a.status = 'accepted' then c.phone end

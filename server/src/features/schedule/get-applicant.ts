@@ -1,9 +1,10 @@
 import type { applicantRoutes } from '@mendshift/contract/schedule';
 import { sql } from 'kysely';
+import { reasonForFacility } from '#features/applications/visibility';
 import { markOpened } from '#features/notifications/mark-opened';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
-import { findApplicants, visibleReason } from './find-applicants';
+import { findApplicants } from './find-applicants';
 import { presentApplicants } from './present-applicants';
 
 export const getApplicant: Handler<
@@ -29,7 +30,7 @@ export const getApplicant: Handler<
       .execute(),
     db
       .selectFrom('applicationSteps')
-      .select(['status', visibleReason.as('closedReason'), 'takenAt'])
+      .select(['status', reasonForFacility.as('closedReason'), 'takenAt'])
       .where('applicationId', '=', applicant.id)
       .orderBy('id')
       .execute(),

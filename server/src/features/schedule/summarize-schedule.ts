@@ -5,6 +5,7 @@ import {
 } from '@mendshift/contract/schedule';
 import { addDays, weekStartOf } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
+import { isOpenApplication } from '#features/applications/locks';
 import { prepared } from '#platform/db/connect';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
@@ -33,7 +34,7 @@ export const summarizeSchedule: Handler<
           'applied', count(*) filter (where status = 'applied'),
           'shortlisted', count(*) filter (where status = 'shortlisted'),
           'offered', count(*) filter (where status = 'offered'))
-        from applications where facility_id = ${id} and status in ('applied', 'shortlisted', 'offered')) as applicants,
+        from applications as a where facility_id = ${id} and ${isOpenApplication}) as applicants,
       (select json_build_object(
           'filled', coalesce(sum(crew.size), 0),
           'places', coalesce(sum(greatest(s.headcount - ${repostedPlaces}, crew.size)), 0))

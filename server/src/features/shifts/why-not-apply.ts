@@ -1,11 +1,16 @@
-import type { RefusalCode, VerificationStatus } from '@mendshift/contract/core';
+import type {
+  Discipline,
+  RefusalCode,
+  VerificationStatus,
+} from '@mendshift/contract/core';
 import type { Shift } from '@mendshift/contract/shifts';
 import type { ApplicationStatus, ClosedReason } from '#platform/db/schema';
 import { isListed } from './is-listed';
 
 export interface Applicant {
-  /** Null before her profile is set up. */
+  /** These two are null before her profile is set up. */
   verification: VerificationStatus | null;
+  discipline: Discipline | null;
   /** Hers for this posting. */
   earlier?: {
     status: ApplicationStatus;
@@ -15,8 +20,8 @@ export interface Applicant {
 
 /** Why Apply is closed to her, or null. An overlap is not among these: it is refused with other postings to try. */
 export function whyNotApply(
-  shift: Pick<Shift, 'status' | 'start'>,
-  { verification, earlier }: Applicant,
+  shift: Pick<Shift, 'status' | 'start' | 'disciplines'>,
+  { verification, discipline, earlier }: Applicant,
   now: Date,
 ): RefusalCode | null {
   const canBeTakenUp =
@@ -25,5 +30,7 @@ export function whyNotApply(
     earlier?.closedReason === 'position_filled';
   if (earlier && !canBeTakenUp) return 'already_applied';
   if (!isListed(shift, now)) return 'shift_closed';
-  return verification === 'verified' ? null : 'verification_required';
+  if (!discipline || verification !== 'verified')
+    return 'verification_required';
+  return shift.disciplines.includes(discipline) ? null : 'other_discipline';
 }

@@ -5,13 +5,14 @@ import {
   type timesheetsRoutes,
 } from '@mendshift/contract/timesheets';
 import { sql } from 'kysely';
+import { isPartyTo } from '#features/applications/visibility';
 import { offerDownload } from '#features/files/offer-download';
 import type { Db } from '#platform/db/connect';
 import type { Handler } from '#platform/http/serve';
 import type { Caller } from '#platform/services';
 import { toTimesheet } from './present';
 import { toCsv } from './to-csv';
-import { isPartyTo, selectDays, type DayWithSheet } from './worked-days';
+import { selectDays, type DayWithSheet } from './worked-days';
 
 /** By working day, so a night shift counts once, on the date it began. The bounds on `clock_in` are for its index. */
 function approvedIn(

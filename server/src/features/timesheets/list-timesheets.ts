@@ -2,10 +2,11 @@ import { id } from '@mendshift/contract/core';
 import type { timesheetsRoutes } from '@mendshift/contract/timesheets';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { isPartyTo } from '#features/applications/visibility';
 import { instantKey, readCursor, toPage } from '#platform/http/cursor';
 import type { Handler } from '#platform/http/serve';
 import { toTimesheet } from './present';
-import { isPartyTo, selectDays, type DayWithSheet } from './worked-days';
+import { selectDays, type DayWithSheet } from './worked-days';
 
 const sortKey = z.tuple([instantKey, id]);
 const oldestFirst = { beyond: sql`>`, order: sql`asc` };

@@ -1,11 +1,11 @@
 import { payCents, toDollars } from '@mendshift/contract/core';
 import type { Timesheet, WorkedDay } from '@mendshift/contract/timesheets';
+import { dayHoursOf } from '#features/applications/day-hours';
 import { localMoment } from '#platform/zones';
 import { minutesBetween, roundToQuarterHour } from './count-hours';
 import type { DayRow, DayWithSheet } from './worked-days';
 
 export function toWorkedDay(day: DayRow): WorkedDay {
-  const { date, time, zoneLabel } = localMoment(day.startsAt, day.timeZone);
   return {
     bookingId: day.bookingId,
     applicationId: day.applicationId,
@@ -15,11 +15,7 @@ export function toWorkedDay(day: DayRow): WorkedDay {
     clinicianName: day.clinicianName,
     discipline: day.discipline,
     specialty: day.specialty,
-    date,
-    startTime: time,
-    endTime: localMoment(day.endsAt, day.timeZone).time,
-    timeZone: day.timeZone,
-    zoneLabel,
+    ...dayHoursOf(day, day.timeZone),
     breakMin: day.scheduledBreakMinutes,
     hours:
       roundToQuarterHour(

@@ -4,6 +4,7 @@ import type {
   Specialty,
 } from '@mendshift/contract/core';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { isPartyTo } from '#features/applications/visibility';
 import type { Db } from '#platform/db/connect';
 import type { BookingStatus, Timesheets } from '#platform/db/schema';
 import type { Tx } from '#platform/db/transact';
@@ -51,16 +52,6 @@ export async function selectDays<Row extends DayRow>(
       left join timesheets as t on t.booking_id = b.id
     ${rest}`.execute(db);
   return rows;
-}
-
-/** The rows of `bookings` or `timesheets` to which the caller is a party. */
-export function isPartyTo(
-  table: 'b' | 't',
-  caller: Caller,
-): RawBuilder<boolean> {
-  return caller.role === 'clinician'
-    ? sql`${sql.ref(`${table}.clinicianId`)} = ${caller.id}`
-    : sql`${sql.ref(`${table}.facilityId`)} = ${caller.facilityId}`;
 }
 
 export async function loadDay<Row extends DayRow = DayRow>(

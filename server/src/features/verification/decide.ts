@@ -4,6 +4,7 @@ import type {
   Submission,
   verificationRoutes,
 } from '@mendshift/contract/verification';
+import { lockClinician } from '#features/clinicians/lock-clinician';
 import { verificationEvents } from '#features/notifications/catalogue/verification';
 import { retract } from '#features/notifications/retract';
 import { transact, type Tx } from '#platform/db/transact';
@@ -34,12 +35,7 @@ async function lockSubmission(tx: Tx, userId: string): Promise<Submission> {
     .where('ownerId', '=', userId)
     .forNoKeyUpdate()
     .execute();
-  await tx
-    .selectFrom('clinicians')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockClinician(tx, userId);
   return loadSubmission(tx, userId, tx.now);
 }
 

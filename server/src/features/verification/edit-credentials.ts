@@ -2,8 +2,10 @@ import type { Profile } from '@mendshift/contract/clinicians';
 import type { VerificationStatus } from '@mendshift/contract/core';
 import { isLive } from '#features/clinicians/licenses';
 import { loadProfile } from '#features/clinicians/load-profile';
+import { lockClinician } from '#features/clinicians/lock-clinician';
 import type { Tx } from '#platform/db/transact';
-import { lockClinician, setClinicianStanding } from './standing';
+import { notFound } from '#platform/http/refusal';
+import { setClinicianStanding } from './standing';
 import { tellVerifiers } from './tell-verifiers';
 
 interface Edit {
@@ -34,7 +36,8 @@ export async function editCredentials(
   id: string,
   { submits, apply }: Edit,
 ): Promise<Profile> {
-  const { isWaiting } = await lockClinician(tx, id);
+  const clinician = await lockClinician(tx, id);
+  if (!clinician) throw notFound();
   const before = await loadProfile(tx, id, tx.now);
   await apply(before);
   const after = await loadProfile(tx, id, tx.now);
@@ -45,6 +48,6 @@ export async function editCredentials(
     rejectReason: verification === 'rejected' ? before.rejectReason : null,
   };
   await setClinicianStanding(tx, id, standing);
-  await tellVerifiers(tx, id, { wasWaiting: isWaiting });
+  await tellVerifiers(tx, id, { wasWaiting: clinician.isWaiting });
   return { ...after, ...standing };
 }

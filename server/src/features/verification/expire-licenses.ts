@@ -5,11 +5,12 @@ import { withdrawOpenApplications } from '#features/applications/close-work';
 import { settleReminders } from '#features/clinicians/documents';
 import { isLive } from '#features/clinicians/licenses';
 import { loadProfile } from '#features/clinicians/load-profile';
+import { lockClinician } from '#features/clinicians/lock-clinician';
 import { verificationEvents } from '#features/notifications/catalogue/verification';
 import { notify } from '#features/notifications/notify';
 import { transact, type Tx } from '#platform/db/transact';
 import type { Job } from '#platform/jobs/job';
-import { lockClinician, setClinicianStanding } from './standing';
+import { setClinicianStanding } from './standing';
 import { tellVerifiers } from './tell-verifiers';
 
 /** The first bound lets the index narrow the search before any zone is known. */
@@ -34,7 +35,8 @@ function statusAfterLapse({
 }
 
 async function lapse(tx: Tx, clinicianId: string): Promise<void> {
-  const { isWaiting } = await lockClinician(tx, clinicianId);
+  const clinician = await lockClinician(tx, clinicianId);
+  if (!clinician) return;
   const lapsed = await tx
     .updateTable('licenses')
     .set({ status: 'expired' })
@@ -59,7 +61,7 @@ async function lapse(tx: Tx, clinicianId: string): Promise<void> {
     rejectReason: profile.rejectReason,
   });
   await settleReminders(tx, lapsed);
-  await tellVerifiers(tx, clinicianId, { wasWaiting: isWaiting });
+  await tellVerifiers(tx, clinicianId, { wasWaiting: clinician.isWaiting });
 
   for (const { id, state, expiry } of lapsed) {
     if (covered.includes(state)) continue;

@@ -1,7 +1,6 @@
 import type { VerificationStatus } from '@mendshift/contract/core';
 import { sql } from 'kysely';
 import type { Tx } from '#platform/db/transact';
-import { notFound } from '#platform/http/refusal';
 
 export interface Standing {
   verification: VerificationStatus;
@@ -9,19 +8,6 @@ export interface Standing {
 }
 
 const nextRevision = sql<number>`revision + 1`;
-
-/** Guards her licenses and certifications too. */
-export function lockClinician(
-  tx: Tx,
-  id: string,
-): Promise<{ isWaiting: boolean }> {
-  return tx
-    .selectFrom('clinicians')
-    .select('isWaiting')
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
-}
 
 /** Ends every change to a clinician or her licenses. One who is already in the queue keeps her place. */
 export async function setClinicianStanding(

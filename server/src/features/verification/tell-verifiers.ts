@@ -7,18 +7,22 @@ import { loadAccount } from './accounts';
 
 const { submissionReceived } = verificationEvents;
 
+export async function findVerifiers(tx: Tx): Promise<string[]> {
+  const verifiers = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'admin')
+    .execute();
+  return verifiers.map(({ id }) => id);
+}
+
 /** After any change to an account. Verifiers are notified once, when it joins the queue; otherwise their screens just refresh. */
 export async function tellVerifiers(
   tx: Tx,
   userId: string,
   { wasWaiting }: { wasWaiting: boolean },
 ): Promise<void> {
-  const verifiers = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'admin')
-    .execute();
-  const to = verifiers.map(({ id }) => id);
+  const to = await findVerifiers(tx);
   const { request, name, discipline, facilityType } = await loadAccount(
     tx,
     userId,

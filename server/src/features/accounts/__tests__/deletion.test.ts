@@ -1,9 +1,11 @@
 import { accountRoutes } from '@mendshift/contract/accounts';
+import { applicationRoutes } from '@mendshift/contract/applications';
 import { authRoutes } from '@mendshift/contract/auth';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '#test';
 import type { Person } from '#test/person';
+import { book, editShift } from '#test/scenarios/bookings';
 import { aThread, say } from '#test/scenarios/chat';
 import { aClinician, aFacility } from '#test/scenarios/people';
 import { postShift } from '#test/scenarios/postings';
@@ -84,8 +86,8 @@ test('a clinician leaves only her name on her work, and an unsigned review', asy
     address: home,
     licenses: [{ number: 'PT-884420' }],
   });
-  const day = await bookDay(facility, dana);
   await say(dana, await aThread(facility, dana), 'A private message');
+  const day = await bookDay(facility, dana);
   await world.moveTo(secondReminder);
   await world.moveTo(thatEvening);
   await submitAndApprove(day);
@@ -95,6 +97,11 @@ test('a clinician leaves only her name on her work, and an unsigned review', asy
     comment: 'A kind team',
   });
   const application = await applyToNewShift(facility, dana);
+  const missed = await postShift(facility, { date: '2027-02-22' });
+  await dana.call(applicationRoutes.callOut, {
+    params: await book(facility, dana, missed),
+    body: { reason: 'A private reason' },
+  });
   const personal = [
     dana.email,
     '5550177',
@@ -129,6 +136,8 @@ test("a facility's postings are cancelled, and its contact details go", async ({
   const day = await bookDay(facility, dana, {
     arrivalNotes: 'Ask for Marguerite',
   });
+  // Left unread, so that it is sent again with the directions.
+  await editShift(facility, day.shift, { endTime: '17:00' });
   await world.moveTo(secondReminder);
   await world.moveTo(thatEvening);
   await submitAndApprove(day);
@@ -207,5 +216,26 @@ test('of an acceptance and a deletion at the same moment, only one succeeds', as
     expect(
       replies.map(({ status }) => Math.floor(status / 100)).sort(),
     ).toEqual([2, 4]);
+  }
+});
+
+test("of a timesheet and its facility's deletion at the same moment, only one succeeds", async ({
+  world,
+}) => {
+  const days = [];
+  for (let round = 0; round < 4; round++)
+    days.push(await bookDay(await aFacility(world), await aClinician(world)));
+  await world.moveTo(thatEvening);
+
+  for (const day of days) {
+    const outcomes = await Promise.allSettled([
+      submitHours(day),
+      day.facility.call(deleteAccount),
+    ]);
+
+    expect(outcomes.map(({ status }) => status).sort()).toEqual([
+      'fulfilled',
+      'rejected',
+    ]);
   }
 });

@@ -1,7 +1,9 @@
 import { accountRoutes } from '@mendshift/contract/accounts';
 import { expect } from 'vitest';
 import { test } from '#test';
+import { apply } from '#test/scenarios/bookings';
 import { aClinician, aFacility } from '#test/scenarios/people';
+import { postShift } from '#test/scenarios/postings';
 import {
   bookDay,
   submitAndApprove,
@@ -54,4 +56,21 @@ test('an account with no profile can download its data too', async ({
       { account: { role }, files: [] },
     );
   }
+});
+
+test("a facility's download doesn't say that an applicant took other work", async ({
+  world,
+}) => {
+  const facility = await aFacility(world);
+  const dana = await aClinician(world);
+  await apply(dana, await postShift(facility));
+  await bookDay(await aFacility(world), dana);
+
+  const theirs = await facility.attempt(accountRoutes.exportData);
+  const hers = await dana.attempt(accountRoutes.exportData);
+
+  expect(theirs.body.applications).toMatchObject([
+    { closedReason: 'withdrew' },
+  ]);
+  expect(hers.bytes.toString()).toContain('booked_elsewhere');
 });

@@ -1,6 +1,7 @@
 import type { bookingRoutes } from '@mendshift/contract/applications';
 import { applicationEvents } from '#features/notifications/catalogue/applications';
 import { reminderEvents } from '#features/notifications/catalogue/reminders';
+import { markOpened } from '#features/notifications/mark-opened';
 import { retract } from '#features/notifications/retract';
 import { after } from '#platform/clock';
 import { transact } from '#platform/db/transact';
@@ -9,7 +10,6 @@ import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
 import { holdDay } from '../locks';
 import { loadBooking } from '../my-shifts/bookings';
-import { markSeen } from '../my-shifts/mark-seen';
 import { tellFacility } from '../notices';
 import { dropOvertaken } from '../overtaken';
 import { whyNotAhead, whyNotLate } from '../rules';
@@ -40,7 +40,7 @@ export const answer: Handler<typeof bookingRoutes.answer> = (
       because: 'settled',
     });
     if (day.answer) await dropOvertaken(tx, [day.applicationId], 'new_plans');
-    await markSeen(tx, caller.id, day, tx.now);
+    await markOpened(tx, caller.id, [day.id, day.applicationId], tx.now);
 
     const { timeZone } = held.shift;
     const terms = termsOf(day, timeZone);

@@ -1,11 +1,12 @@
 import type { applicationRoutes } from '@mendshift/contract/applications';
 import { sql } from 'kysely';
+import { lockClinician } from '#features/clinicians/lock-clinician';
 import { applicationEvents } from '#features/notifications/catalogue/applications';
 import { whyNotApply } from '#features/shifts/why-not-apply';
 import { transact } from '#platform/db/transact';
 import { conflict, forbidden } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
-import { lockApplications, lockClinician, lockShift } from '../locks';
+import { lockApplications, lockShift } from '../locks';
 import { tellFacility } from '../notices';
 import { dropOvertaken } from '../overtaken';
 import { loadApplication, recordSteps } from '../steps';
@@ -25,9 +26,10 @@ export const apply: Handler<typeof applicationRoutes.apply> = (
       sql`a.shift_id = ${shift.id} and a.clinician_id = ${caller.id}`,
     );
     const blocked = whyNotApply(shift, { ...clinician, earlier }, tx.now);
-    if (blocked) throw conflict(blocked);
-    if (!shift.disciplines.includes(clinician.discipline))
-      throw forbidden('other_discipline');
+    if (blocked)
+      throw blocked === 'other_discipline'
+        ? forbidden(blocked)
+        : conflict(blocked);
     await refuseOverlap(tx, caller.id, shift.id);
 
     const fresh = {

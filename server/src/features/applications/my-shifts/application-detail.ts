@@ -1,5 +1,6 @@
 import type { myShiftsRoutes } from '@mendshift/contract/applications';
 import { sql } from 'kysely';
+import { markOpened } from '#features/notifications/mark-opened';
 import { findAlternatives } from '#features/shifts/feed/alternatives';
 import { whyNotApply } from '#features/shifts/why-not-apply';
 import { notFound } from '#platform/http/refusal';
@@ -7,7 +8,6 @@ import type { Handler } from '#platform/http/serve';
 import { canTake } from '../rules';
 import { findMyApplications } from './applications';
 import { daysWithSheets } from './fragments';
-import { markSeen } from './mark-seen';
 import {
   bookedDayColumns,
   toBookedDay,
@@ -24,7 +24,7 @@ export const getMyApplication: Handler<
     now,
   );
   if (!application) throw notFound();
-  const { shift, status, closedReason, verification } = application;
+  const { shift, status, closedReason } = application;
 
   const [steps, { rows }] = await Promise.all([
     db
@@ -36,7 +36,7 @@ export const getMyApplication: Handler<
     sql<BookedDayRow>`select ${bookedDayColumns(now)} from ${daysWithSheets} where b.application_id = ${id} order by b.date`.execute(
       db,
     ),
-    markSeen(db, caller.id, { applicationId: id }, now),
+    markOpened(db, caller.id, [id], now),
   ]);
   const days = rows.map((row) => toBookedDay(row, shift.timeZone, now));
   const wasStoodDown =
@@ -58,7 +58,11 @@ export const getMyApplication: Handler<
       : [],
     can: {
       withdraw: canTake('withdraw', status),
-      reapply: !whyNotApply(shift, { verification, earlier: application }, now),
+      reapply: !whyNotApply(
+        shift,
+        { ...application, earlier: application },
+        now,
+      ),
       callOut: days.some((day) => day.can.callOut),
       review: application.canReview,
     },

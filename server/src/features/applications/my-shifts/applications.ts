@@ -35,7 +35,10 @@ interface ApplicationRow
 }
 
 type Found = MyApplication &
-  Pick<ApplicationRow, 'verification' | 'closingNote' | 'canReview'>;
+  Pick<
+    ApplicationRow,
+    'verification' | 'discipline' | 'closingNote' | 'canReview'
+  >;
 
 function offerOf(
   row: ApplicationRow,

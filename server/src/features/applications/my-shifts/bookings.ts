@@ -6,6 +6,7 @@ import type {
 import { id } from '@mendshift/contract/core';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { markOpened } from '#features/notifications/mark-opened';
 import { withShifts } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
 import { instantKey, readCursor, toPage } from '#platform/http/cursor';
@@ -13,7 +14,6 @@ import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { localMoment } from '#platform/zones';
 import { canReview, distanceMiles, type Choice } from './fragments';
-import { markSeen } from './mark-seen';
 import {
   bookedDayColumns,
   toBookedDay,
@@ -87,7 +87,12 @@ export const getBooking: Handler<typeof bookingRoutes.getBooking> = async (
   { db, clock },
 ) => {
   const booking = await loadBooking(db, params.id, caller.id, clock.now());
-  await markSeen(db, caller.id, booking, clock.now());
+  await markOpened(
+    db,
+    caller.id,
+    [booking.id, booking.applicationId],
+    clock.now(),
+  );
   return booking;
 };
 

@@ -2,6 +2,7 @@ import type { notificationRoutes } from '@mendshift/contract/notifications';
 import { sql } from 'kysely';
 import { notFound } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
+import { readWhere } from '../mark-opened';
 
 export const countUnread: Handler<typeof notificationRoutes.countUnread> = (
   { caller },
@@ -18,23 +19,18 @@ export const markRead: Handler<typeof notificationRoutes.markRead> = async (
   { params, caller },
   { db, clock },
 ) => {
-  await db
-    .updateTable('notifications')
-    .set({ readAt: sql`coalesce(read_at, ${clock.now()})` })
+  const { id } = await db
+    .selectFrom('notifications')
+    .select('id')
     .where('id', '=', Number(params.id))
     .where('userId', '=', caller.id)
-    .returning('id')
     .executeTakeFirstOrThrow(notFound);
+  await readWhere(db, caller.id, sql`id = ${id}`, clock.now());
 };
 
 export const markAllRead: Handler<
   typeof notificationRoutes.markAllRead
 > = async ({ body, caller }, { db, clock }) => {
-  await db
-    .updateTable('notifications')
-    .set({ readAt: clock.now() })
-    .where('userId', '=', caller.id)
-    .where('id', '<=', Number(body?.throughId ?? Number.MAX_SAFE_INTEGER))
-    .where('readAt', 'is', null)
-    .execute();
+  const throughId = Number(body?.throughId ?? Number.MAX_SAFE_INTEGER);
+  await readWhere(db, caller.id, sql`id <= ${throughId}`, clock.now());
 };

@@ -35,16 +35,15 @@ async function loadContext(
         when ${hasLicense('verified')} then 'expires'
         else 'none'
       end as license,
-      (select verification from clinicians where id = ${clinicianId}),
+      c.verification, c.discipline,
       (
         select json_build_object('status', status, 'closedReason', closed_reason)
         from applications where clinician_id = ${clinicianId} and shift_id = s.id
       ) as earlier,
       exists (select from applications where clinician_id = ${clinicianId} and facility_id = f.id) as acquainted,
       exists (select from shift_views where clinician_id = ${clinicianId} and shift_id = s.id) as viewed
-    from shifts s join facilities f on f.id = s.facility_id where s.id = ${shiftId}`).execute(
-    db,
-  );
+    from shifts s join facilities f on f.id = s.facility_id left join clinicians c on c.id = ${clinicianId}
+    where s.id = ${shiftId}`).execute(db);
   return rows[0];
 }
 

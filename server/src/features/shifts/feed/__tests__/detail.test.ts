@@ -50,6 +50,18 @@ test('the detail says which actions are open as she is verified, applies, withdr
   expect((await openShift(dana, shift)).blocked.apply).toBe('shift_closed');
 });
 
+test('Apply is closed on a posting for another discipline', async ({
+  world,
+}) => {
+  const shift = await postShift(await aFacility(world), {
+    disciplines: ['OT'],
+  });
+
+  const { blocked } = await openShift(await aClinician(world), shift);
+
+  expect(blocked.apply).toBe('other_discipline');
+});
+
 test("the detail lists a contract's days, and says whether her license lasts through them", async ({
   world,
 }) => {
