@@ -1,4 +1,8 @@
-import type { ShiftBrief } from '@mendshift/contract/shifts';
+import {
+  datesThrough,
+  weekdayOf,
+  type ShiftBrief,
+} from '@mendshift/contract/shifts';
 import type { Card, Reader } from './message';
 
 /** PT · Orthopedics */
@@ -32,17 +36,20 @@ export function shiftLine(shift: ShiftBrief, { format }: Reader): string {
 }
 
 function daysOf(shift: ShiftBrief, { t, format }: Reader): string[] {
-  const weekdays = shift.weekdays.map(format.weekday).join(', ');
+  const listed = (weekdays: number[]): string =>
+    weekdays.map(format.weekday).join(', ');
   if (shift.type === 'full_time')
     return [
       t('notifications.card.starts', { day: format.longDay(shift.date) }),
-      weekdays,
+      listed(shift.weekdays),
     ];
   if (shift.date === shift.endDate) return [format.longDay(shift.date)];
   const dates = format.dateRange(shift.date, shift.endDate);
+  // What is left of a contract may be less than a week.
+  const spanned = datesThrough(shift.date, shift.endDate).map(weekdayOf);
   return [
     t('notifications.card.days', { dates, count: shift.dayCount }),
-    weekdays,
+    listed(shift.weekdays.filter((weekday) => spanned.includes(weekday))),
   ];
 }
 

@@ -34,7 +34,7 @@ export function Line({
 }
 
 /** Texts on lines of their own. */
-export function Lines({ texts }: { texts: string[] }): ReactNode {
+export function Lines({ texts }: { texts: ReactNode[] }): ReactNode {
   return texts.flatMap((text, index) =>
     index === 0 ? [text] : [<br key={index} />, text],
   );

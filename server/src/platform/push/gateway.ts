@@ -23,6 +23,8 @@ const bundleId = 'com.mendshift.app';
 const pushesPerRequest = 100;
 const timeoutMs = 20_000;
 const longestAndroidSeconds = 28 * 24 * 3600;
+/** Apple and Google refuse a push over 4 kB. */
+const overlong = /^(.{500}).+/su;
 const deadToken = /Unregistered|NotRegistered|Requested entity was not found/i;
 
 const answer = z.object({
@@ -43,7 +45,7 @@ function toEntry(push: Push, place: number, now: Date): object {
     notif_id: String(place),
     tokens: [push.token],
     title: push.title,
-    message: push.message,
+    message: push.message.replace(overlong, '$1…'),
     priority: push.pressing ? 'high' : 'normal',
     sound: 'default',
     data: push.data,

@@ -157,3 +157,12 @@ test('with no gateway set, email still goes and the push is not called sent', as
   await world.tick();
   expect(await fateOf(pat)).toEqual({ email: 'sent', push: 'failed' });
 });
+
+test('a long text is cut, between characters, to what a phone will take', async ({
+  world,
+}) => {
+  const pat = await aReader(world);
+  await alert(world, [pat], { facilityName: '🏥'.repeat(1200) });
+  await world.tick();
+  expect(pat.takePushes()).toMatchObject([{ message: `${'🏥'.repeat(500)}…` }]);
+});

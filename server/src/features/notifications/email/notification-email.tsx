@@ -46,19 +46,38 @@ function ShiftCard({ card, tint }: { card: Card; tint: Tint }): ReactNode {
   );
 }
 
+/** Text that wraps between its facts, and not in the middle of a time. */
+function Facts({ text }: { text: string }): ReactNode {
+  const lines = text.split('\n').map((line) =>
+    line.split(/(?<=·)( )/).map((part, index) =>
+      part === ' ' ? (
+        part
+      ) : (
+        <span key={index} style={{ display: 'inline-block' }}>
+          {part}
+        </span>
+      ),
+    ),
+  );
+  return <Lines texts={lines} />;
+}
+
 function Changes({ message: { changes }, language }: EmailProps): ReactNode {
+  if (!changes?.length) return null;
   const t = translator(language);
-  return changes?.map(({ label, before, after }, index) => (
-    <TintedBox key={label} tint="warning" gap={index === 0 ? 16 : 8}>
-      <Line bold>{label}</Line>
-      <Line quiet gap={4}>
-        {t('notifications.email.before')}: <s>{before}</s>
-      </Line>
-      <Line>
-        {t('notifications.email.after')}: <b>{after}</b>
-      </Line>
+  return (
+    <TintedBox tint="warning">
+      {changes.map(({ label, before, after }, index) => (
+        <Line key={label} gap={index === 0 ? 0 : 12}>
+          <b>{label}</b>
+          <br />
+          {t('notifications.email.before')}: <s>{before}</s>
+          <br />
+          {t('notifications.email.after')}: <b>{after}</b>
+        </Line>
+      ))}
     </TintedBox>
-  ));
+  );
 }
 
 function Sections({ message: { sections } }: EmailProps): ReactNode {
@@ -88,7 +107,7 @@ function List({ message: { list }, publicUrl }: EmailProps): ReactNode {
             </a>
           </Line>
           <Line quiet gap={2}>
-            <Lines texts={body.split('\n')} />
+            <Facts text={body} />
           </Line>
         </TintedBox>
       ))}
@@ -150,11 +169,16 @@ export function renderNotification(props: EmailProps): Promise<EmailBody> {
     >
       {intro && (
         <Line quiet gap={8}>
-          {intro}
+          <Facts text={intro} />
         </Line>
       )}
       <Changes {...props} />
-      {card && <ShiftCard card={card} tint={tone} />}
+      {card && (
+        <ShiftCard
+          card={card}
+          tint={props.message.changes?.length ? 'info' : tone}
+        />
+      )}
       <Sections {...props} />
       <List {...props} />
       <Buttons {...props} />
