@@ -43,7 +43,7 @@ test('a matching shift raises a banner and a badge at once, and the banner opens
   await expect(page).toHaveURL(new RegExp(`/shifts/${shift.id}`));
   await page.goBack();
   await expect(
-    page.getByRole('button', { name: /Cedar Bend Rehab/ }),
+    page.getByRole('main').getByRole('button', { name: /Cedar Bend Rehab/ }),
   ).toBeVisible();
   await expect(unreadRow).toBeHidden();
 });

@@ -30,7 +30,7 @@ export function useChatSync(): void {
       isOnItsWay ? receiptWithinMs : 0,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, socket, next, round]);
+  }, [dispatch, socket, next, isStalled, round]);
 
   useSocketEvent('ready', () => dispatch(sendingResumed()));
   useSocketEvent('pong', () => isStalled && dispatch(sendingResumed()));
