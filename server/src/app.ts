@@ -86,7 +86,7 @@ export async function createServer({
     [dataChanged, ...signals],
     services,
   );
-  let worker: Runner | undefined;
+  let worker: Pick<Runner, 'stop'> | undefined;
 
   return {
     app,
@@ -94,7 +94,6 @@ export async function createServer({
     listen: () => app.listen({ port: settings.port, host: settings.host }),
     work: async () => {
       worker = await startWorker(pool, runner, log);
-      runner.kick();
     },
     tick: runner.tick,
     stop: async () => {
