@@ -1,7 +1,7 @@
 import type { Thread } from '@mendshift/contract/chat';
 import type { RefusalCode } from '@mendshift/contract/core';
 import { briefOf } from '@mendshift/contract/shifts';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { loadShifts } from '#features/shifts/load-shifts';
 import type { Db } from '#platform/db/connect';
 import type { DB } from '#platform/db/schema';
@@ -19,6 +19,14 @@ type Row = Selectable<DB['threads']> &
   Record<Side, Account> &
   Pick<Thread, 'lastMessage' | 'applicationId'>;
 
+/** Until approved again. Its status can't say so, since resubmitting changes that. */
+function isRevoked(userId: string): RawBuilder<boolean> {
+  return sql`(
+    select verdict = 'revoked' from verification_decisions
+    where user_id = ${sql.raw(userId)} and verdict <> 'rejected' order by id desc limit 1
+  ) is true`;
+}
+
 /** In the order given, less any that this party is no side of. */
 export async function loadThreads(
   db: Db,
@@ -28,8 +36,8 @@ export async function loadThreads(
   const { rows } = await sql<Row>`
     select t.*,
       json_build_object('userId', case when c.deleted_at is null then c.id end,
-        'name', c.name, 'isRevoked', c.verification = 'rejected') as clinician,
-      json_build_object('userId', f.owner_id, 'name', f.name, 'isRevoked', f.verification = 'rejected') as facility,
+        'name', c.name, 'isRevoked', ${isRevoked('c.id')}) as clinician,
+      json_build_object('userId', f.owner_id, 'name', f.name, 'isRevoked', ${isRevoked('f.owner_id')}) as facility,
       (select json_build_object('senderId', sender_id, 'body', body)
         from messages where thread_id = t.id and number = t.last_number) as last_message,
       (select id from applications where shift_id = t.shift_id and clinician_id = t.clinician_id) as application_id

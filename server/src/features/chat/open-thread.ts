@@ -103,7 +103,7 @@ export const forgetEmptyThreads: Job = {
         update threads t set last_message_at = ${now}
         where ${isIdle} and exists (
           select from applications a join shifts s on s.id = a.shift_id
-          where (a.shift_id, a.clinician_id) = (t.shift_id, t.clinician_id) and s.status in ('open', 'filled')
+          where (a.shift_id, a.clinician_id) = (t.shift_id, t.clinician_id) and s.ends_at > ${now} and s.status <> 'cancelled'
         )
         returning id
       )

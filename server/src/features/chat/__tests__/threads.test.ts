@@ -1,11 +1,17 @@
 import { accountRoutes } from '@mendshift/contract/accounts';
 import { chatRoutes } from '@mendshift/contract/chat';
+import { facilityRoutes } from '@mendshift/contract/facilities';
 import { expect } from 'vitest';
 import { test } from '#test';
 import type { Person } from '#test/person';
 import { apply } from '#test/scenarios/bookings';
 import { aThread, say } from '#test/scenarios/chat';
-import { aClinician, aFacility, decideOn } from '#test/scenarios/people';
+import {
+  aClinician,
+  aFacility,
+  decideOn,
+  facilityDetails,
+} from '#test/scenarios/people';
 import { postShift } from '#test/scenarios/postings';
 
 const { listThreads, openThread } = chatRoutes;
@@ -145,4 +151,28 @@ test('a revoked account cannot write, and a deleted one cannot be written to', a
   expect(
     (await dana.call(chatRoutes.listMessages, { params: thread })).items,
   ).toMatchObject([{ body: null }]);
+});
+
+test('a rejected new name leaves chat open, and resubmitting after a revocation does not reopen it', async ({
+  world,
+}) => {
+  const facility = await aFacility(world);
+  const thread = await aThread(facility, await aClinician(world));
+  const submitAs = (name: string) =>
+    facility.call(facilityRoutes.saveFacility, {
+      body: { ...facilityDetails, name },
+    });
+  const blocked = async () =>
+    (await facility.call(chatRoutes.getThread, { params: thread })).blocked;
+
+  await submitAs('Cedar Bned');
+  await decideOn(facility, 'reject', 'Check the spelling');
+  expect(await blocked()).toBeNull();
+
+  await decideOn(facility, 'revoke', 'Not a real facility');
+  await submitAs('Cedar Bend');
+  expect(await blocked()).toBe('chat_needs_verification');
+
+  await decideOn(facility, 'approve');
+  expect(await blocked()).toBeNull();
 });
