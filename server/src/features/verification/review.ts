@@ -1,6 +1,8 @@
 import type { License } from '@mendshift/contract/clinicians';
+import { foldName } from '@mendshift/contract/places';
 import type { Submission } from '@mendshift/contract/verification';
 import { deleteLicenses } from '#features/clinicians/documents';
+import { loadLicenses } from '#features/clinicians/licenses';
 import {
   verificationEvents,
   type Decided,
@@ -29,14 +31,16 @@ async function decideLicenses(
   };
 }
 
-/** Those that a pending license makes needless once it is approved. */
-function outlasted(licenses: License[]): License[] {
-  const pending = licenses.filter(isPending);
+/** Those that newly approved licenses outlast or correct. One that a booking depends on stays. */
+function superseded(licenses: License[], approved: License[]): License[] {
   return licenses.filter(
     (held) =>
-      !isPending(held) &&
-      pending.some(
-        ({ state, expiry }) => state === held.state && expiry >= held.expiry,
+      !held.removalBlocked &&
+      approved.every(({ id }) => id !== held.id) &&
+      approved.some(
+        ({ state, number, expiry }) =>
+          state === held.state &&
+          (expiry >= held.expiry || foldName(number) === foldName(held.number)),
       ),
   );
 }
@@ -47,7 +51,11 @@ export const approve = decide('approved', async (tx, submission) => {
     status: 'verified',
     rejectReason: null,
   });
-  await deleteLicenses(tx, outlasted(profile?.licenses ?? []));
+  const approved = profile?.licenses.filter(isPending) ?? [];
+  await deleteLicenses(
+    tx,
+    superseded(await loadLicenses(tx, userId, tx.now), approved),
+  );
   await notify(tx, verificationEvents.submissionApproved, {
     to: [userId],
     refId: userId,

@@ -147,3 +147,21 @@ test('certifications need no review, and a removed one is deleted', async ({
     await isStored(dana, removed.id),
   ]).toEqual([true, false]);
 });
+
+test('correcting an expiry to an earlier date ends the wrong one once approved', async ({
+  world,
+}) => {
+  const dana = await aClinician(world, {
+    licenses: [{ expiry: '2039-06-30' }],
+  });
+  const { id: replaces } = await licenseIn(dana, 'NY');
+  await dana.call(addLicense, {
+    body: { ...(await aLicense(dana)), replaces },
+  });
+
+  await decideOn(dana, 'approve');
+
+  expect((await dana.call(getProfile)).licenses).toMatchObject([
+    { status: 'verified', expiry: '2029-06-30' },
+  ]);
+});
