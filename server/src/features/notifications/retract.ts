@@ -55,14 +55,35 @@ export async function retract(
     await emit(tx, eventsRetracted, ids.slice(start, start + eventsPerSignal));
 }
 
-/** For events that still hold, but only for some people: drops what has not yet been sent to the others. */
-export async function dropUnsent(
+/** Of unsent `deliveries as d`, with their `events as e`. */
+async function dropWhere(
   tx: Tx,
-  { except, ...subject }: Subject & { except: Recipients },
+  condition: RawBuilder<boolean>,
 ): Promise<void> {
   await sql`
     update deliveries d set status = 'stale', due_at = null, settled_at = ${tx.now}
     from events e join notifications n on n.event_id = e.id
-    where ${isAbout(subject)} and d.notification_id = n.id and d.due_at is not null
-      and (n.user_id in ${selectRecipients(except)}) is not true`.execute(tx);
+    where d.notification_id = n.id and d.due_at is not null and ${condition}`.execute(
+    tx,
+  );
+}
+
+/** For events that still hold, but only for some people: drops what has not yet been sent to the others. */
+export function dropUnsent(
+  tx: Tx,
+  { except, ...subject }: Subject & { except: Recipients },
+): Promise<void> {
+  return dropWhere(
+    tx,
+    sql`${isAbout(subject)} and (n.user_id in ${selectRecipients(except)}) is not true`,
+  );
+}
+
+/** Drops what is being held for one person, of the `events as e` that meet a condition. */
+export function dropHeld(
+  tx: Tx,
+  userId: string,
+  condition: RawBuilder<boolean>,
+): Promise<void> {
+  return dropWhere(tx, sql`d.held and d.user_id = ${userId} and ${condition}`);
 }

@@ -1,9 +1,12 @@
 import type { StaleReason } from '@mendshift/contract/notifications';
 import { briefOf } from '@mendshift/contract/shifts';
+import { sql } from 'kysely';
+import { licenseCovers } from '#features/clinicians/license-covers';
 import { selectMatches, selectRecipients } from '#features/matching/audience';
+import { bookingClashes } from '#features/matching/rules';
 import { shiftEvents } from '#features/notifications/catalogue/shifts';
 import { notify } from '#features/notifications/notify';
-import { dropUnsent, retract } from '#features/notifications/retract';
+import { dropHeld, dropUnsent, retract } from '#features/notifications/retract';
 import type { Tx } from '#platform/db/transact';
 import { isListed } from './is-listed';
 import { loadShift } from './load-shifts';
@@ -65,4 +68,20 @@ export function retractAlerts(
   because: StaleReason,
 ): Promise<void> {
   return retract(tx, { refIds: [shiftId], events: alerts, because });
+}
+
+/** Call it when she is booked or loses a license, so that her digest offers nothing that she can't work. */
+export function dropUnworkableAlerts(
+  tx: Tx,
+  clinicianId: string,
+): Promise<void> {
+  return dropHeld(
+    tx,
+    clinicianId,
+    sql`e.name in (${newShift.name}, ${urgent.name}) and (
+      select not ${licenseCovers(sql`me.id`, sql`f.state`, sql`s.last_date`)} or exists (select from bookings b where ${bookingClashes})
+      from shifts s join facilities f on f.id = s.facility_id, (select ${clinicianId}::uuid as id) me
+      where s.id = e.ref_id
+    )`,
+  );
 }

@@ -6,6 +6,7 @@ import {
 import { settleReminders } from '#features/clinicians/documents';
 import { verificationEvents } from '#features/notifications/catalogue/verification';
 import { notify } from '#features/notifications/notify';
+import { dropUnworkableAlerts } from '#features/shifts/alerts';
 import { decide } from './decide';
 
 /** A revoked account stands as a rejected one does, so it may answer the reason and resubmit. */
@@ -26,6 +27,7 @@ export const revoke = decide(
         .where('status', 'in', ['pending', 'verified'])
         .execute();
       await settleReminders(tx, profile.licenses);
+      await dropUnworkableAlerts(tx, userId);
       await withdrawOpenApplications(tx, userId, 'account_revoked');
       await cancelFutureBookings(tx, userId, 'account_revoked');
     }

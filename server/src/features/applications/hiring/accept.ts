@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { licenseCovers } from '#features/clinicians/license-covers';
 import { applicationEvents } from '#features/notifications/catalogue/applications';
 import { retract } from '#features/notifications/retract';
+import { dropUnworkableAlerts } from '#features/shifts/alerts';
 import type { Tx } from '#platform/db/transact';
 import { conflict, forbidden } from '#platform/http/refusal';
 import { calendarEntry } from '../bookings/calendar-entry';
@@ -80,6 +81,7 @@ export const accept = stepHandler(
     await bookMissingDays(tx, [application.id]);
     await withdrawOverlapping(tx, held);
     await settlePlaces(tx, shift);
+    await dropUnworkableAlerts(tx, application.clinicianId);
 
     await retract(tx, {
       refIds: [application.id],

@@ -203,3 +203,27 @@ test('an alert held for a digest carries the edited terms, and is dropped for so
   ]);
   expect(maya.takeEmails()).toEqual([]);
 });
+
+test('a held alert is dropped once she is booked over it or no longer licensed', async ({
+  world,
+}) => {
+  const booked = await anAvailableClinician(world);
+  const revoked = await anAvailableClinician(world);
+  const free = await anAvailableClinician(world);
+  for (const clinician of [booked, revoked, free])
+    await clinician.call(notificationRoutes.updateSettings, {
+      body: { digestAt: '07:00' },
+    });
+  const cedar = await aFacility(world);
+  await postShift(cedar);
+  await world.tick();
+
+  await book(cedar, booked, await postShift(cedar));
+  await decideOn(revoked, 'revoke', 'License suspended');
+  await world.watchMessages();
+  await world.advance({ days: 1 });
+
+  expect(
+    [booked, revoked, free].map((clinician) => clinician.takeEmails().length),
+  ).toEqual([0, 0, 1]);
+});
