@@ -38,6 +38,17 @@ function refuse(
     .send(refusal.toBody(languageOf(request)));
 }
 
+/** Many clients label every request as JSON, even one with no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text ? parseJson(request, text, done) : done(null),
+  );
+}
+
 const drainMs = 20_000;
 
 /** A connection that was busy when closing began would otherwise be kept alive, and hold up the stop. */
@@ -60,6 +71,7 @@ export function createHttp({ log, settings }: Services): FastifyInstance {
     frameworkErrors: refuse,
   });
   app.decorateRequest('caller');
+  acceptEmptyJson(app);
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const { data, error } = schema.safeParse(input);
     if (!error) return { value: data };
