@@ -9,7 +9,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 export interface Socket {
   /** Signs in, and stays connected until the returned function is called. */
   connect: (token: string, onSignedOut: () => void) => () => void;
-  /** Skips the wait before the next try, for when the network or the app has just come back. */
+  /** For when the network or the app has just come back: tries again at once, or checks that an open socket still works. */
   wake: () => void;
   /** False if the socket is down. Nothing is buffered: send again on `ready`. */
   send: <Event extends ClientEvent>(
@@ -19,61 +19,87 @@ export interface Socket {
   subscribe: (listener: (frame: ServerFrame) => void) => () => void;
 }
 
+interface Session {
+  token: string;
+  onSignedOut: () => void;
+}
+
 const heartbeatMs = 20_000;
+const answerWithinMs = 10_000;
 
 export function createSocket(url: string): Socket {
   const listeners = new Set<(frame: ServerFrame) => void>();
-  let line: ReconnectingWebSocket | null = null;
+  let session: Session | undefined;
+  let line: ReconnectingWebSocket | undefined;
+  let answerTimer: ReturnType<typeof setTimeout> | undefined;
   let isReady = false;
 
   function write(event: ClientEvent, data: object): boolean {
     return line?.send(JSON.stringify({ event, data })) ?? false;
   }
 
-  function connect(token: string, onSignedOut: () => void): () => void {
-    const opened = new ReconnectingWebSocket(url, null, {
+  /** A phone that sleeps or changes networks keeps a socket that looks open and carries nothing. */
+  function probe(): void {
+    if (!isReady || answerTimer !== undefined) return;
+    write('ping', {});
+    answerTimer = setTimeout(redial, answerWithinMs);
+  }
+
+  function stopProbing(): void {
+    clearTimeout(answerTimer);
+    answerTimer = undefined;
+  }
+
+  function hangUp(): void {
+    if (line) {
+      line.onmessage = line.onclose = null;
+      line.close();
+    }
+    line = undefined;
+    isReady = false;
+    stopProbing();
+  }
+
+  /** Makes a new socket, since partysocket's own `reconnect` does nothing while it waits between tries. */
+  function redial(): void {
+    hangUp();
+    if (!session) return;
+    const { token, onSignedOut } = session;
+    line = new ReconnectingWebSocket(url, null, {
       maxEnqueuedMessages: 0,
       // Spread out, so that a restarted server isn't met by every device at once.
       minReconnectionDelay: 500 + Math.random() * 1500,
       maxReconnectionDelay: 20_000,
       reconnectionDelayGrowFactor: 1.6,
     });
-    let awaitsPong = false;
-    line = opened;
-
-    opened.onopen = () => write('auth', { token });
-    opened.onmessage = ({ data }: MessageEvent<string>) => {
+    line.onopen = () => write('auth', { token });
+    line.onmessage = ({ data }: MessageEvent<string>) => {
       const frame = JSON.parse(data) as ServerFrame;
-      awaitsPong = false;
+      stopProbing();
       isReady ||= frame.event === 'ready';
       listeners.forEach((listener) => listener(frame));
     };
-    opened.onclose = ({ code }) => {
+    line.onclose = ({ code }) => {
       isReady = false;
+      stopProbing();
       if (code === signedOutCloseCode) onSignedOut();
-    };
-
-    // A phone that changes networks keeps a socket that looks open and carries nothing.
-    const heartbeat = setInterval(() => {
-      if (!isReady) return;
-      if (awaitsPong) opened.reconnect();
-      else write('ping', {});
-      awaitsPong = true;
-    }, heartbeatMs);
-
-    return () => {
-      clearInterval(heartbeat);
-      opened.onmessage = opened.onclose = null;
-      opened.close();
-      line = null;
-      isReady = false;
     };
   }
 
   return {
-    connect,
+    connect: (token, onSignedOut) => {
+      const heartbeat = setInterval(probe, heartbeatMs);
+      session = { token, onSignedOut };
+      redial();
+      return () => {
+        clearInterval(heartbeat);
+        session = undefined;
+        hangUp();
+      };
+    },
     wake: () => {
-      if (line?.readyState === ReconnectingWebSocket.CLOSED) line.reconnect();
+      if (line && line.readyState >= ReconnectingWebSocket.CLOSING) redial();
+      else probe();
     },
     send: (event, data) => isReady && write(event, data),
     subscribe: (listener) => {
