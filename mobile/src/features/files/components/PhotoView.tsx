@@ -1,6 +1,12 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, View, type ImageURISource } from 'react-native';
+import {
+  Image,
+  Platform,
+  ScrollView,
+  View,
+  type ImageURISource,
+} from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { makeStyles, radius, space } from '@/theme';
 
@@ -57,7 +63,8 @@ export function PhotoView({
             <Image
               accessible
               aria-label={name}
-              source={source}
+              // Android sends a source's headers, and so the token, only from a list.
+              source={Platform.OS === 'android' ? [source] : source}
               resizeMode="contain"
               onError={onError}
               style={[
