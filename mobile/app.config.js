@@ -12,6 +12,32 @@ const linkHost = serverUrl?.startsWith('https:')
   ? new URL(serverUrl).hostname
   : undefined;
 
+// The screens' addresses. Claiming the whole host would take the unsubscribe page from the browser.
+const linkPaths = [
+  '/about',
+  '/accounts',
+  '/alerts',
+  '/applicants',
+  '/applications',
+  '/bookings',
+  '/chat',
+  '/facilities',
+  '/facility',
+  '/find',
+  '/licenses',
+  '/my-shifts',
+  '/post',
+  '/preferences',
+  '/profile',
+  '/queue',
+  '/reviews',
+  '/schedule',
+  '/settings',
+  '/shifts',
+  '/sign-in',
+  '/timesheets',
+];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Mendshift',
@@ -39,7 +65,11 @@ module.exports = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host: linkHost }],
+        data: linkPaths.map((pathPrefix) => ({
+          scheme: 'https',
+          host: linkHost,
+          pathPrefix,
+        })),
       },
     ],
   },
