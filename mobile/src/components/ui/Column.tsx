@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useIsWide } from '@/theme';
 
 const maxWidths = { form: 560, page: 840, full: undefined };
@@ -8,8 +9,10 @@ export type ColumnWidth = keyof typeof maxWidths;
 export const ColumnWidthContext = createContext<ColumnWidth>('page');
 export const IsInColumn = createContext(false);
 
+/** The room on each side of content. On a phone held sideways, it also clears the camera and the system's buttons. */
 export function useGutter(): number {
-  return useIsWide() ? space.xl : space.lg;
+  const { left, right } = useSafeAreaInsets();
+  return (useIsWide() ? space.xl : space.lg) + Math.max(left, right);
 }
 
 /** Lines content up with the rest of its screen: the side gutters and the greatest width. Nesting one adds nothing. */

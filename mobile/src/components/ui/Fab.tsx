@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { radius, space } from '@/theme';
+import { useGutter } from './Column';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './Link';
 import { useBottomInset } from './useBottomInset';
@@ -17,11 +18,14 @@ export function Fab({
       icon={({ size }) => <Icon name={icon} size={size} color="onAction" />}
       label={label}
       onPress={() => onPress()}
-      style={[styles.fab, { bottom: space.lg + useBottomInset() }]}
+      style={[
+        styles.fab,
+        { right: useGutter(), bottom: space.lg + useBottomInset() },
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  fab: { position: 'absolute', right: space.lg, borderRadius: radius.round },
+  fab: { position: 'absolute', borderRadius: radius.round },
 });

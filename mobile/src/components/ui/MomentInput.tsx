@@ -40,10 +40,10 @@ export function MomentInput({
   }
 
   function open(): void {
+    // iOS shows the first allowed day in place of an earlier one, and reports no change.
+    const day = min && value < min ? min : value || undefined;
     const start = dayjs(
-      mode === 'time'
-        ? `${plainDay}T${value || '08:00'}`
-        : value || picker.minimumDate,
+      mode === 'time' ? `${plainDay}T${value || '08:00'}` : day,
     ).toDate();
     if (Platform.OS === 'ios') setDraft(start);
     else

@@ -58,6 +58,8 @@ export function TextField({
           aria-invalid={Boolean(error)}
           readOnly={disabled}
           placeholderTextColor={colors.placeholder}
+          // On a phone the field grows with its text. If it could scroll, iOS would leave it under the keyboard.
+          scrollEnabled={false}
           {...input}
           value={text}
           onChangeText={onChange}
