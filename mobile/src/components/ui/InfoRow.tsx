@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typeScale, type Ink } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { Phrases } from './Phrases';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -25,17 +26,22 @@ export function InfoRow({
   children,
 }: InfoRowProps): ReactNode {
   return (
-    <Row align="flex-start" grow={grow}>
+    <Row align="flex-start" grow={grow} style={styles.row}>
       <View style={styles.firstLine}>
         <Icon name={icon} size={15} color={iconColor} />
       </View>
-      <Text color={color} numberOfLines={numberOfLines}>
-        {children}
-      </Text>
+      {typeof children === 'string' && !numberOfLines ? (
+        <Phrases color={color}>{children}</Phrases>
+      ) : (
+        <Text color={color} numberOfLines={numberOfLines}>
+          {children}
+        </Text>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { maxWidth: '100%' },
   firstLine: { height: typeScale.body.lineHeight, justifyContent: 'center' },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '@/theme';
+import { useIsNarrow, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Phrases } from './Phrases';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -15,8 +16,8 @@ interface TileProps {
   onPress?: () => void;
 }
 
-// More characters than this don't fit half of a small phone at the full size.
-const longValue = 8;
+// The characters that fit half of a phone at the full size.
+const roomFor = { narrow: 8, usual: 10 };
 
 /** One figure. Put tiles side by side in a `<Row equal>`. */
 export function Tile({
@@ -28,16 +29,17 @@ export function Tile({
   onPress,
 }: TileProps): ReactNode {
   const figure = String(value);
+  const room = useIsNarrow() ? roomFor.narrow : roomFor.usual;
   return (
     <Card tone={tone} gap="none" onPress={onPress} style={styles.grow}>
       <Row align="flex-start" gap="xs" style={styles.grow}>
-        <Text color="quiet" grow>
+        <Phrases color="quiet" grow>
           {label}
-        </Text>
+        </Phrases>
         <Icon name={icon} color={tone} />
       </Row>
       <Text
-        variant={figure.length > longValue ? 'title' : 'headline'}
+        variant={figure.length > room ? 'title' : 'headline'}
         color={tone}
         style={styles.figure}
       >

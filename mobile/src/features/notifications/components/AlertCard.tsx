@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Link } from '@/components/ui/Link';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
+import { Phrases } from '@/components/ui/Phrases';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
@@ -87,9 +88,9 @@ export function AlertCard({
           <Avatar icon={icon} tone={staleLabel ? 'neutral' : tone} />
           <Stack gap="xs" grow>
             <Row align="baseline">
-              <Text weight="bold" grow>
+              <Phrases weight="bold" grow>
                 {alert.title}
-              </Text>
+              </Phrases>
               <Text
                 variant="caption"
                 weight={read ? 'regular' : 'bold'}
@@ -98,12 +99,16 @@ export function AlertCard({
                 {read ? age : `• ${age}`}
               </Text>
             </Row>
-            <Stack gap="xs" align="flex-start" style={styles.details}>
-              <Text color="quiet">{breakAfterName(alert.body)}</Text>
+            <Stack gap="xs" style={!shortcut && styles.besideMenu}>
+              <Phrases color="quiet">{breakAfterName(alert.body)}</Phrases>
               {alert.changes.map((change) => (
                 <Change key={change.label} {...change} />
               ))}
-              {staleLabel ? <Tag tone="neutral" label={staleLabel} /> : null}
+              {staleLabel ? (
+                <Row>
+                  <Tag tone="neutral" label={staleLabel} />
+                </Row>
+              ) : null}
             </Stack>
           </Stack>
         </Row>
@@ -126,7 +131,7 @@ export function AlertCard({
   );
 }
 
-/** "Name · day · hours" is too long for a phone, and would wrap in the middle of the hours. */
+/** "Name · day · hours" is too long for a phone, and reads best with the day beside its hours. */
 function breakAfterName(body: string): string {
   return body.replace(/^(.{5,}?) · (?=.* · )/, '$1\n');
 }
@@ -144,7 +149,7 @@ function Change({ before, after }: Notification['changes'][number]): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingRight: space.xl },
+  besideMenu: { paddingRight: space.xl },
   shortcut: { marginTop: -space.xs, paddingLeft: 52, paddingRight: space.xxl },
   menu: { position: 'absolute', right: 0, bottom: 0 },
   struck: { textDecorationLine: 'line-through' },

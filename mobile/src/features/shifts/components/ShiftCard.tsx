@@ -51,10 +51,8 @@ export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
           </Row>
         </Stack>
       </Row>
-      <Row align="flex-start">
-        <InfoRow icon="clock" grow>
-          {words.when(shift)}
-        </InfoRow>
+      <Row justify="space-between" wrap>
+        <InfoRow icon="clock">{words.when(shift)}</InfoRow>
         {shift.distanceMiles !== null && (
           <InfoRow icon="map-pin">
             {t('feed.card.miles', { miles: format.miles(shift.distanceMiles) })}
