@@ -1,4 +1,5 @@
 import { createFormat, type Format } from '@mendshift/contract/format';
+import { stateName } from '@mendshift/contract/places';
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,17 +17,20 @@ export interface AppFormat extends Format {
   timeOf: (instant: string | number) => string;
   /** Jan 12, 8:51 AM, for an instant on this device's clock. */
   stamp: (instant: string | number) => string;
+  /** Illinois, from IL */
+  state: (code: string) => string;
 }
 
 const nearbyDays = ['yesterday', 'today', 'tomorrow'] as const;
 
-/** Words for dates, times and amounts, in the viewer's language and zone. */
+/** Words for dates, times, amounts and states, in the viewer's language and zone. */
 export function useFormat(): AppFormat {
   const { t, i18n } = useTranslation();
 
   return useMemo(() => {
+    const language = toLanguage(i18n.language);
     const format: AppFormat = {
-      ...createFormat(toLanguage(i18n.language), deviceZone),
+      ...createFormat(language, deviceZone),
       duration: (total) => {
         const whole = Math.round(total);
         const parts = { hours: Math.floor(whole / 60), minutes: whole % 60 };
@@ -43,6 +47,7 @@ export function useFormat(): AppFormat {
       timeOf: (instant) => format.time(dayjs(instant).format('HH:mm')),
       stamp: (instant) =>
         `${format.monthDay(format.dateOf(instant))}, ${format.timeOf(instant)}`,
+      state: (code) => stateName(code, language),
     };
     return format;
   }, [t, i18n.language]);

@@ -1,13 +1,13 @@
 import type { License, LicenseBody } from '@mendshift/contract/clinicians';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/ui/questions';
+import { useFormat } from '@/hooks/useFormat';
 import { attempt, showSuccess } from '@/services/feedback';
 import {
   useAddLicenseMutation,
   useRemoveLicenseMutation,
   useSaveCertificationsMutation,
 } from './api';
-import { useStateName } from './useStateName';
 
 interface CredentialActions {
   submitLicense: (body: LicenseBody, replaced?: License) => Promise<void>;
@@ -20,7 +20,7 @@ interface CredentialActions {
 export function useCredentialActions(onSaved: () => void): CredentialActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const nameOf = useStateName();
+  const format = useFormat();
   const [add] = useAddLicenseMutation();
   const [remove, removal] = useRemoveLicenseMutation();
   const [certify] = useSaveCertificationsMutation();
@@ -38,7 +38,9 @@ export function useCredentialActions(onSaved: () => void): CredentialActions {
     },
     removeLicense: async ({ id, state }) => {
       const isSure = await confirm({
-        title: t('profile.licenses.removeTitle', { state: nameOf(state) }),
+        title: t('profile.licenses.removeTitle', {
+          state: format.state(state),
+        }),
         message: t('profile.licenses.removeMessage'),
         confirmLabel: t('profile.licenses.remove'),
         danger: true,

@@ -1,11 +1,9 @@
-import { stateName } from '@mendshift/contract/places';
 import type { Applicant } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { toLanguage } from '@/locales';
 import { nextDayOf } from '../helpers/days';
 
 /** What bears on the recruiter's next step. */
@@ -14,7 +12,7 @@ export function ApplicantFacts({
 }: {
   applicant: Applicant;
 }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const {
@@ -26,7 +24,7 @@ export function ApplicantFacts({
     shift,
   } = applicant;
   const isWaiting = status !== 'accepted' && !closedReason;
-  const state = stateName(shift.facility.state, toLanguage(i18n.language));
+  const state = format.state(shift.facility.state);
   const nextDay = shift.type === 'short_term' && nextDayOf(applicant);
 
   return (

@@ -1,4 +1,3 @@
-import { stateName } from '@mendshift/contract/places';
 import type { ApplicantProfile } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { toLanguage } from '@/locales';
 
 /** Her qualifications, and what has become of the application. */
 export function ApplicantRecord({
@@ -16,7 +14,7 @@ export function ApplicantRecord({
 }: {
   profile: ApplicantProfile;
 }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const format = useFormat();
   const { clinician, shift, licenses, history } = profile;
 
@@ -44,7 +42,7 @@ export function ApplicantRecord({
             <ListRow
               key={`${state} ${number} ${expiry}`}
               icon="shield"
-              title={stateName(state, toLanguage(i18n.language))}
+              title={format.state(state)}
               subtitle={t('applicants.profile.license', {
                 number,
                 date: format.date(expiry),

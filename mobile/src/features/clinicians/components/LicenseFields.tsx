@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/ui/DateField';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
+import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
-import { useStateName } from '../useStateName';
 import { FileIdsField, type Uploading } from './FileIdsField';
 
 type Fields = {
@@ -25,11 +25,11 @@ export function LicenseFields({
   ...uploading
 }: Fields & Uploading): ReactNode {
   const { t } = useTranslation();
-  const nameOf = useStateName();
+  const format = useFormat();
   const states = usStates
     .map((value): { value: string; label: string } => ({
       value,
-      label: nameOf(value),
+      label: format.state(value),
     }))
     .sort((a, b) => a.label.localeCompare(b.label));
   return (

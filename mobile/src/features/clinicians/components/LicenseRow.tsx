@@ -9,11 +9,9 @@ import { StatusTag } from '@/features/verification/components/StatusTag';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { daysLeft } from '../helpers/renewal';
-import { useStateName } from '../useStateName';
 
 export function LicenseRow({ license }: { license: License }): ReactNode {
   const { t } = useTranslation();
-  const nameOf = useStateName();
   const date = useFormat().date(license.expiry);
   const count = daysLeft(license, useToday());
   return (
@@ -21,7 +19,7 @@ export function LicenseRow({ license }: { license: License }): ReactNode {
       <Avatar icon="shield" tone="info" />
       <Stack gap="none" grow>
         <Row justify="space-between" wrap>
-          <Text variant="heading">{nameOf(license.state)}</Text>
+          <Text variant="heading">{format.state(license.state)}</Text>
           <StatusTag status={license.status} />
         </Row>
         <Text color="quiet">

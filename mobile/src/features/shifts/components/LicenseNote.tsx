@@ -1,13 +1,13 @@
-import { stateName } from '@mendshift/contract/places';
 import type { ShiftDetail } from '@mendshift/contract/shifts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InfoRow } from '@/components/ui/InfoRow';
-import { toLanguage } from '@/locales';
+import { useFormat } from '@/hooks/useFormat';
 
 export function LicenseNote({ shift }: { shift: ShiftDetail }): ReactNode {
-  const { t, i18n } = useTranslation();
-  const state = stateName(shift.facility.state, toLanguage(i18n.language));
+  const { t } = useTranslation();
+  const format = useFormat();
+  const state = format.state(shift.facility.state);
   const isCovered = shift.license === 'covers';
   const key =
     isCovered && shift.type === 'full_time'

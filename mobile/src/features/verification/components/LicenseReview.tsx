@@ -6,7 +6,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useStateName } from '@/features/clinicians/useStateName';
 import { DocumentViewer } from '@/features/files/components/DocumentViewer';
 import { FileList } from '@/features/files/components/FileList';
 import { useFormat } from '@/hooks/useFormat';
@@ -29,13 +28,12 @@ export function LicenseReview({
 }: LicenseReviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const nameOf = useStateName();
   return (
     <Card gap="md">
       <Row>
         <Text role="heading" aria-level={2} variant="heading" grow>
           {t('verification.submission.license', {
-            state: nameOf(license.state),
+            state: format.state(license.state),
           })}
         </Text>
         <StatusTag status={license.status} />
