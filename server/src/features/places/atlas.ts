@@ -42,7 +42,7 @@ function bordersOf(topology: Topology, areas: GeometryCollection): MapPaths {
 const drawnByTheCensus = ['USA', 'PRI', 'VIR'];
 
 /** The US from the Census, and its neighbors and lakes from Natural Earth. */
-export const atlas = lazy(async (): Promise<Omit<MapData, 'towns'>> => {
+export const atlas = lazy(async (): Promise<Omit<MapData, 'box' | 'towns'>> => {
   const us = await readLayers<'nation' | 'states' | 'counties'>(
     'us-atlas/counties-10m.json',
   );

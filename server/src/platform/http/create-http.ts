@@ -63,8 +63,9 @@ function closeWhenDrained(server: Server): void {
 
 /** Fastify, set up to parse with the contract's shapes and to answer every failure with a refusal. */
 export function createHttp({ log, settings }: Services): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = log;
   const app = Fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance,
     bodyLimit: 100_000,
     requestTimeout: 120_000,
     trustProxy: settings.trustProxy,
