@@ -12,7 +12,8 @@ import { daysLeft } from '../helpers/renewal';
 
 export function LicenseRow({ license }: { license: License }): ReactNode {
   const { t } = useTranslation();
-  const date = useFormat().date(license.expiry);
+  const format = useFormat();
+  const date = format.date(license.expiry);
   const count = daysLeft(license, useToday());
   return (
     <Row gap="md" align="flex-start">

@@ -16,15 +16,14 @@ interface WeekdaysFieldProps extends FieldProps {
 export function WeekdaysField({
   value,
   onChange,
-  label,
-  error,
+  ...frame
 }: WeekdaysFieldProps): ReactNode {
   const format = useFormat();
   const styles = useStyles();
 
   return (
-    <Field label={label} error={error}>
-      <View role="group" aria-label={label} style={styles.week}>
+    <Field {...frame}>
+      <View role="group" aria-label={frame.label} style={styles.week}>
         {weekOrder.map((day) => {
           const isChosen = value.includes(day);
           return (

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/ui/Chips';
+import type { FieldProps } from '@/components/ui/Field';
 import { Stack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 
-interface BreakFieldProps {
+interface BreakFieldProps extends Pick<FieldProps, 'error' | 'ref'> {
   label?: string;
   value: number | string;
   onChange: (minutes: number | string) => void;
-  error?: string;
 }
 
 const usualMinutes: (number | string)[] = [0, 15, 30, 45, 60];
@@ -19,6 +19,7 @@ export function BreakField({
   value,
   onChange,
   error,
+  ref,
 }: BreakFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isTyped, setIsTyped] = useState(!usualMinutes.includes(value));
@@ -42,6 +43,8 @@ export function BreakField({
         options={options}
         value={isTyped ? other : value}
         onChange={choose}
+        error={isTyped ? undefined : error}
+        ref={ref}
       />
       {isTyped && (
         <TextField
