@@ -96,7 +96,7 @@ export const applicants: typeof en = {
     action: 'Ofrecer',
     title: '¿Hacer una oferta a {{name}}?',
     message:
-      'Tendrá la reserva en cuanto acepte. La oferta dura 24 horas, o hasta que empiece el turno. Si haces más ofertas que plazas, la reserva es para quien acepte primero.',
+      'Tendrá la reserva en cuanto acepte. La oferta dura 24 horas, o hasta que empiece el turno. Si haces más ofertas que lugares, la reserva es para quien acepte primero.',
     confirm: 'Enviar oferta',
     done: 'Oferta enviada a {{name}}',
   },

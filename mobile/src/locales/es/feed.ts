@@ -15,7 +15,7 @@ export const feed: typeof en = {
     match: 'Más afines',
     distance: 'Más cercanos',
     pay: 'Mejor pagados',
-    date: 'Más próximos',
+    date: 'Empiezan antes',
   },
   sections: {
     fits: 'Encajan en tu semana',

@@ -25,7 +25,7 @@ export const posting: typeof en = {
     salaryMin: 'Salario desde',
     salaryMax: 'Salario hasta',
     perYear: 'Al año',
-    headcount: 'Plazas',
+    headcount: 'Lugares',
     urgent: 'Urgente',
     urgentHint: 'También avisa a terapeutas fuera de su horario preferido',
     description: 'Descripción',

@@ -6,7 +6,7 @@ export const reminders: typeof en = {
   times_one: 'Recordatorio: {{last}}',
   times_other: 'Recordatorios: {{earlier}} y {{last}}',
   silence: 'Tu reserva sigue en pie aunque no respondas.',
-  confirm: 'Allí estaré',
+  confirm: 'Ahí estaré',
   late: 'Llegaré tarde',
   cant: 'No puedo ir',
   howLate: '¿Cuánto te retrasarás?',

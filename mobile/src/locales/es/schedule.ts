@@ -5,7 +5,7 @@ export const schedule: typeof en = {
   post: 'Publicar turno',
   ofTotal: '{{part}} de {{total}}',
   tiles: {
-    openPlaces: 'Plazas libres',
+    openPlaces: 'Lugares libres',
     newApplicants: 'Candidatos nuevos',
     timesheets: 'Hojas de horas',
     filledThisWeek: 'Cubiertas esta semana',
@@ -25,7 +25,7 @@ export const schedule: typeof en = {
         'Publica un turno y los terapeutas cercanos que estén libres lo sabrán al instante.',
     },
     open: {
-      title: 'No hay plazas libres',
+      title: 'No hay lugares libres',
       message: 'Aquí aparecen las publicaciones que aún necesitan terapeuta.',
     },
     past: {
@@ -133,7 +133,7 @@ export const schedule: typeof en = {
     },
     repostRest: {
       action: 'Publicar los días restantes',
-      title: 'Este contrato tiene una plaza sin cubrir',
+      title: 'Este contrato tiene un lugar sin cubrir',
       message:
         'Un contrato que ya empezó no se reabre. Los días restantes pueden salir como una publicación nueva.',
       done: 'Se publicaron los días restantes',

@@ -3,8 +3,8 @@ import type { shiftDetail as en } from '../en/shiftDetail';
 export const shiftDetail: typeof en = {
   placeholder:
     'Elige un turno para ver su pago, su afinidad y cómo postularte.',
-  placesLeft_one: '{{left}} plaza libre',
-  placesLeft_other: '{{left}} de {{count}} plazas libres',
+  placesLeft_one: '{{left}} lugar libre',
+  placesLeft_other: '{{left}} de {{count}} lugares libres',
   reviews_zero: '(aún sin reseñas)',
   reviews_one: '({{count}} reseña)',
   reviews_other: '({{count, number}} reseñas)',
@@ -64,7 +64,7 @@ export const shiftDetail: typeof en = {
   apply: {
     action: 'Postularme',
     again: 'Postularme otra vez',
-    title: 'Postularte',
+    title: 'Tu postulación',
     note: 'Nota para el centro',
     notePlaceholder: 'Experiencia relevante o una pregunta',
     shared:

@@ -45,8 +45,8 @@ export const reminders: typeof en.reminders = {
     stillBooked: '{{name}} conserva el turno.',
   },
   unfilled: {
-    title_one: 'Queda 1 puesto por cubrir',
-    title_other: 'Quedan {{count}} puestos por cubrir',
+    title_one: 'Queda 1 lugar por cubrir',
+    title_other: 'Quedan {{count}} lugares por cubrir',
     reason:
       'Recibes esto porque tu publicación empieza pronto y no está cubierta.',
     makeUrgent: 'Marcar como urgente',
