@@ -22,6 +22,14 @@ test('the first view just holds her radius', () => {
   expect(eastEdge.x).toBeLessThan(390);
 });
 
+test('pins that huddle near home are shown apart, however far she would travel', () => {
+  const pins = [pinAt('north', 41.98, -87.66), pinAt('west', 41.85, -87.8)];
+  const close = firstView({ pins, home: chicago, radiusMiles: 150 }, phone);
+  const groups = groupPins(pins, close);
+  expect(groups).toHaveLength(2);
+  expect(Math.min(...groups.flatMap(({ x, y }) => [x, y]))).toBeGreaterThan(20);
+});
+
 test('with no radius, it holds every pin', () => {
   const pins = [pinAt('Austin', 30.27, -97.74), pinAt('Boston', 42.36, -71.06)];
   const wide = firstView({ pins, home: chicago }, phone);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { makeStyles, radius, space } from '@/theme';
-import type { MapScene } from '../helpers/pins';
+import { milesInView, type MapScene } from '../helpers/pins';
 import { maxZoom, minZoom } from '../helpers/viewport';
 import { useLeaflet } from '../useLeaflet';
 import { useMapData } from '../useMapData';
@@ -20,11 +20,12 @@ export function LeafletMap({ view: firstView, ...marks }: MapScene): ReactNode {
   const { map, view = firstView } = stage ?? {};
   const data = useMapData(view);
   const { center, zoom, width, height } = firstView;
+  const miles = milesInView(marks);
 
   const recenter = (): void => void map?.setView(center, zoom);
-  // A new size keeps the view that she has dragged to. A new origin or radius doesn't.
+  // A new size keeps the view that she has dragged to. A new origin or reach doesn't.
   const onNewSubject = useEffectEvent(recenter);
-  useEffect(() => onNewSubject(), [center.lat, center.lng, marks.radiusMiles]);
+  useEffect(() => onNewSubject(), [center.lat, center.lng, miles]);
 
   // The list that a tap opens takes room from the map, and must not hide the pin that was tapped.
   const onResize = useEffectEvent(() => {

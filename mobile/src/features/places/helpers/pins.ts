@@ -1,6 +1,7 @@
 import type { Point } from '@mendshift/contract/places';
 import type { TFunction } from 'i18next';
 import {
+  milesBetween,
   toPixel,
   viewHolding,
   type Pixel,
@@ -66,12 +67,27 @@ export function groupPins(pins: readonly MapPin[], view: Viewport): PinGroup[] {
 
 const milesAroundAPin = 3;
 
-/** Her whole radius if she has one, and otherwise every pin. */
-export function firstView(
-  { pins, home, radiusMiles }: MapMarks,
-  size: Size,
-): Viewport {
-  if (home && radiusMiles) return viewHolding([home], radiusMiles, size);
+/** Her radius, halved while that still holds every pin, since from afar they would all join into one. */
+export function milesInView({
+  pins,
+  home,
+  radiusMiles,
+}: MapMarks): number | null {
+  if (!home || !radiusMiles) return null;
+  if (pins.length === 0) return radiusMiles;
+  const farthest = Math.max(
+    milesAroundAPin,
+    ...pins.map((pin) => milesBetween(home, pin)),
+  );
+  const halvings = Math.max(0, Math.floor(Math.log2(radiusMiles / farthest)));
+  return radiusMiles / 2 ** halvings;
+}
+
+/** Around her home if she has a radius, and otherwise every pin. */
+export function firstView(marks: MapMarks, size: Size): Viewport {
+  const { pins, home } = marks;
+  const miles = milesInView(marks);
+  if (home && miles) return viewHolding([home], miles, size);
   return viewHolding(home ? [home, ...pins] : pins, milesAroundAPin, size);
 }
 

@@ -56,6 +56,12 @@ export function pixelsPerMile(zoom: number, { lat }: Point): number {
   return worldWidth(zoom) / (equatorMiles * Math.cos(lat * radians));
 }
 
+/** As the map draws it, which is close enough within a travel radius. */
+export function milesBetween(from: Point, to: Point): number {
+  const [start, end] = [project(from, 0), project(to, 0)];
+  return Math.hypot(end.x - start.x, end.y - start.y) / pixelsPerMile(0, from);
+}
+
 export function zoomShowing(degreesOfLongitude: number, width: number): number {
   return Math.log2((width * 360) / (degreesOfLongitude * worldWidth(0)));
 }
