@@ -40,6 +40,7 @@ export function AccountsScreen(props: ScreenProps<'Accounts'>): ReactNode {
 
   return (
     <Split
+      icon="users"
       favor="detail"
       placeholder={t('verification.accounts.placeholder')}
       detail={

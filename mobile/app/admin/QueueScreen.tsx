@@ -56,6 +56,7 @@ export function QueueScreen(props: ScreenProps<'Queue'>): ReactNode {
 
   return (
     <Split
+      icon="shield"
       favor="detail"
       placeholder={t('verification.queue.placeholder')}
       detail={

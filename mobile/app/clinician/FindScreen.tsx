@@ -83,6 +83,7 @@ export function FindScreen({
 
   return (
     <Split
+      icon="briefcase"
       placeholder={t('shiftDetail.placeholder')}
       detail={
         selectedId && (

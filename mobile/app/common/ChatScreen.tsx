@@ -38,6 +38,7 @@ export function ChatScreen({
 
   return (
     <Split
+      icon="message-circle"
       favor="detail"
       placeholder={t('chat.choose')}
       detail={selected && <TitledThread key={selected} threadId={selected} />}

@@ -52,6 +52,7 @@ export function ApplicantsScreen({
 
   return (
     <Split
+      icon={showsTimesheets ? 'file-text' : 'user'}
       detail={
         selected &&
         (showsTimesheets ? (

@@ -62,7 +62,7 @@ export function Card({
           <Text role="heading" aria-level={2} variant="heading" grow>
             {title}
           </Text>
-          {action && <Link {...action} />}
+          {action && <Link {...action} trailing />}
         </Row>
       )}
       {children}

@@ -14,6 +14,8 @@ interface LinkProps extends Action {
   icon?: IconName;
   size?: 'regular' | 'small';
   color?: Ink;
+  /** Ends a row, so a label shorter than the target keeps to the far edge. */
+  trailing?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
 }
@@ -24,10 +26,15 @@ export function Link({
   icon,
   size = 'regular',
   color = 'link',
+  trailing,
   ...rest
 }: LinkProps): ReactNode {
   return (
-    <Touchable aria-label={label} {...rest} style={styles.link}>
+    <Touchable
+      aria-label={label}
+      {...rest}
+      style={[styles.link, trailing && styles.trailing]}
+    >
       {icon && (
         <Icon name={icon} color={color} size={size === 'small' ? 14 : 16} />
       )}
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
     marginVertical: -space.md,
     zIndex: 1,
   },
+  trailing: { justifyContent: 'flex-end' },
 });

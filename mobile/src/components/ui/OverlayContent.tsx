@@ -33,7 +33,13 @@ export function OverlayContent({
   return (
     <IsInColumn value>
       <Row style={{ paddingLeft: gutter, paddingRight: gutter - space.md }}>
-        <Text role="heading" aria-level={2} variant="title" grow>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          style={styles.title}
+          grow
+        >
           {title}
         </Text>
         <IconButton
@@ -65,6 +71,7 @@ export function OverlayContent({
 }
 
 const styles = StyleSheet.create({
+  title: { paddingVertical: space.sm },
   scroller: { flexGrow: 0 },
   body: { paddingTop: space.xs, paddingBottom: space.lg },
 });

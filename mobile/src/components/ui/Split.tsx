@@ -4,12 +4,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useIsWide } from '@/theme';
 import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
 
 interface SplitProps {
   /** The chosen row's pane. */
   detail: ReactNode;
   /** What the panel says while no row is chosen. Without it, the panel is left out until one is. */
   placeholder?: string;
+  /** Stands above the placeholder. */
+  icon?: IconName;
   /** Which side gets the greater share. */
   favor?: 'list' | 'detail';
   /** The list's `Screen`. */
@@ -20,6 +23,7 @@ interface SplitProps {
 export function Split({
   detail,
   placeholder,
+  icon = 'calendar',
   favor = 'list',
   children,
 }: SplitProps): ReactNode {
@@ -42,7 +46,7 @@ export function Split({
             detail
           ) : (
             <View style={styles.middle}>
-              <EmptyState icon="sidebar" tone="neutral" message={placeholder} />
+              <EmptyState icon={icon} message={placeholder} />
             </View>
           )}
         </View>

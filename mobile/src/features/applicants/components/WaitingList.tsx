@@ -5,6 +5,7 @@ import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
+import { ScrollRow } from '@/components/ui/ScrollRow';
 import { useShiftWords } from '@/features/shifts/useShiftWords';
 import { itemsOf } from '@/services/api';
 import { useListApplicantsInfiniteQuery } from '../api';
@@ -46,16 +47,18 @@ export function WaitingList({
       header={
         <>
           {header}
-          <Chips
-            label={t('applicants.filter')}
-            hideLabel
-            options={filters.map((value) => ({
-              value,
-              label: t(`applicants.segments.${value}`),
-            }))}
-            value={filter}
-            onChange={onFilter}
-          />
+          <ScrollRow>
+            <Chips
+              label={t('applicants.filter')}
+              hideLabel
+              options={filters.map((value) => ({
+                value,
+                label: t(`applicants.segments.${value}`),
+              }))}
+              value={filter}
+              onChange={onFilter}
+            />
+          </ScrollRow>
         </>
       }
       keyOf={({ id }) => id}

@@ -80,7 +80,11 @@ function SavedList(props: ListProps): ReactNode {
       query={query}
       keyOf={({ id }) => id}
       renderItem={(shift) => (
-        <ShiftCard shift={shift} {...props.opens('shift', shift.id)} />
+        <ShiftCard
+          shift={shift}
+          hideSaved
+          {...props.opens('shift', shift.id)}
+        />
       )}
     />
   );

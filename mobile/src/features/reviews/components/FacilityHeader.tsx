@@ -28,7 +28,7 @@ export function FacilityHeader({
           {facility.verified && (
             <Tag
               tone="success"
-              icon="shield"
+              icon="check"
               label={t('reviews.facility.verified')}
             />
           )}

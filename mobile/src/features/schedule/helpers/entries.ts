@@ -35,11 +35,10 @@ export function entryNote(
   t: TFunction,
 ): { text: string; ink: Ink } | undefined {
   const { coverage, crew, applicantCount: count } = entry;
-  if (coverage === 'open') {
-    return count > 0
-      ? { text: t('schedule.crew.applicants', { count }), ink: 'link' }
-      : { text: t('schedule.crew.noApplicants'), ink: 'quiet' };
-  }
+  if (coverage === 'open' && count > 0)
+    return { text: t('schedule.crew.applicants', { count }), ink: 'link' };
+  if (coverage === 'open' && crew.length === 0)
+    return { text: t('schedule.crew.noApplicants'), ink: 'quiet' };
   if (isSettled(entry) || crew.length === 0) return undefined;
   if (crew.some(({ answer }) => answer === 'late'))
     return { text: t('schedule.crew.late'), ink: 'warning' };

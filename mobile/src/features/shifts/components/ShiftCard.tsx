@@ -23,9 +23,15 @@ interface ShiftCardProps {
   onPress: () => void;
   selected?: boolean;
   footer?: ReactNode;
+  /** For a list in which every shift is saved. */
+  hideSaved?: boolean;
 }
 
-export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
+export function ShiftCard({
+  shift,
+  hideSaved,
+  ...card
+}: ShiftCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
@@ -53,11 +59,13 @@ export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
       </Row>
       <Row justify="space-between" wrap>
         <InfoRow icon="clock">{words.when(shift)}</InfoRow>
-        {shift.distanceMiles !== null && (
-          <InfoRow icon="map-pin">
-            {t('feed.card.miles', { miles: format.miles(shift.distanceMiles) })}
-          </InfoRow>
-        )}
+        <InfoRow icon="map-pin">
+          {shift.distanceMiles === null
+            ? `${shift.facility.city}, ${shift.facility.state}`
+            : t('feed.card.miles', {
+                miles: format.miles(shift.distanceMiles),
+              })}
+        </InfoRow>
       </Row>
       <Row gap="xs" wrap>
         {isAlive(shift.application) && (
@@ -66,7 +74,7 @@ export function ShiftCard({ shift, ...card }: ShiftCardProps): ReactNode {
         <ShiftStateTag shift={shift} />
         {shift.status === 'open' && <MatchTag match={shift.match} />}
         <Tag label={words.type(shift)} />
-        {shift.saved && !shift.application && (
+        {shift.saved && !hideSaved && !shift.application && (
           <Tag tone="info" icon="bookmark" label={t('feed.card.saved')} />
         )}
       </Row>
