@@ -41,7 +41,6 @@ export const applicants = {
   offerExpires: 'Offer expires in {{duration}}',
   changeUnseen: "Hasn't seen the latest change",
   call: 'Call {{name}} at {{phone}}',
-  noDialer: "This device can't make calls.",
   nextDay: 'Next day: {{day}}',
   status: {
     applied: 'Applied',

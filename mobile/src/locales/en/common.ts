@@ -31,6 +31,7 @@ export const common = {
     message: 'Everything you saved is safe. Open it again to carry on.',
     action: 'Open again',
   },
+  cannotCall: "This device can't make calls.",
   screens: {
     SignIn: 'Sign in',
     Find: 'Find',

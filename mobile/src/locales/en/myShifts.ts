@@ -138,7 +138,6 @@ export const myShifts = {
     pay: 'For {{duration}}',
     arrival: 'Getting there',
     call: 'Call the facility',
-    cannotCall: "This device can't make calls.",
     cancelled: "You're no longer booked for this day.",
     noShow:
       "The facility recorded that you didn't come. If that is a mistake, contact them: they can undo it.",

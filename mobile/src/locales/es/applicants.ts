@@ -44,7 +44,6 @@ export const applicants: typeof en = {
   offerExpires: 'La oferta vence en {{duration}}',
   changeUnseen: 'No ha visto el último cambio',
   call: 'Llamar a {{name}} al {{phone}}',
-  noDialer: 'Este dispositivo no puede hacer llamadas.',
   nextDay: 'Próximo día: {{day}}',
   status: {
     applied: 'Se postuló',

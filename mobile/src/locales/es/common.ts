@@ -33,6 +33,7 @@ export const common: typeof en = {
     message: 'Todo lo que guardaste está a salvo. Ábrela de nuevo para seguir.',
     action: 'Abrir de nuevo',
   },
+  cannotCall: 'Este dispositivo no puede hacer llamadas.',
   screens: {
     SignIn: 'Iniciar sesión',
     Find: 'Buscar',

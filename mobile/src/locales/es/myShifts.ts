@@ -142,7 +142,6 @@ export const myShifts: typeof en = {
     pay: 'Por {{duration}}',
     arrival: 'Cómo llegar',
     call: 'Llamar al centro',
-    cannotCall: 'Este dispositivo no puede hacer llamadas.',
     cancelled: 'Ya no tienes reserva para este día.',
     noShow:
       'El centro registró que no te presentaste. Si es un error, comunícate con el centro: puede deshacerlo.',

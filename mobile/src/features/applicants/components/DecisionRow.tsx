@@ -1,12 +1,11 @@
 import type { Applicant } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { MessageButton } from '@/features/chat/components/MessageButton';
 import { useFormat } from '@/hooks/useFormat';
-import { showError } from '@/services/feedback';
+import { dial } from '@/services/dial';
 import type { ApplicantActions } from '../useApplicantActions';
 
 const buttons = [
@@ -33,7 +32,7 @@ export function DecisionRow({
 }: DecisionRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const phone = clinician.phone && format.phone(clinician.phone);
+  const { name, phone } = clinician;
 
   return (
     <Row wrap>
@@ -47,13 +46,12 @@ export function DecisionRow({
           variant="secondary"
           size={size}
           icon="phone"
-          label={phone}
-          aria-label={t('applicants.call', { name: clinician.name, phone })}
-          onPress={() =>
-            void Linking.openURL(`tel:${clinician.phone}`).catch(() =>
-              showError(t('applicants.noDialer')),
-            )
-          }
+          label={format.phone(phone)}
+          aria-label={t('applicants.call', {
+            name,
+            phone: format.phone(phone),
+          })}
+          onPress={() => dial(phone)}
           grow
         />
       )}

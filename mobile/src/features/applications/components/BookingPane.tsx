@@ -3,20 +3,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pane } from '@/components/ui/Pane';
 import { QueryState } from '@/components/ui/QueryState';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Tile } from '@/components/ui/Tile';
 import { useFormat } from '@/hooks/useFormat';
 import { useGo } from '@/hooks/useGo';
 import { useGetBookingQuery } from '../api';
 import { AnswerButtons, canAnswer } from './AnswerButtons';
 import { ArrivalCard } from './ArrivalCard';
+import { CallRow } from './CallRow';
+import { DayPay } from './DayPay';
 import { DayTags } from './DayTags';
-import { FollowUpButtons } from './FollowUpButtons';
+import { FollowUpButtons, needsFollowUp } from './FollowUpButtons';
 import { WorkHeading } from './WorkHeading';
 
 interface BookingPaneProps {
@@ -28,7 +29,7 @@ interface BookingPaneProps {
 function footerOf(booking: Booking, intent?: string): ReactNode {
   if (canAnswer(booking))
     return <AnswerButtons key={intent} day={booking} intent={intent} />;
-  return booking.timesheet && <FollowUpButtons booking={booking} />;
+  return needsFollowUp(booking) && <FollowUpButtons booking={booking} />;
 }
 
 export function BookingPane({
@@ -51,7 +52,8 @@ function Details({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const go = useGo();
-  const { shift, applicationId, phase, hourlyRate, pay, reminders } = booking;
+  const { shift, applicationId, phase, reminders, facilityPhone } = booking;
+  const isAhead = phase === 'upcoming' || phase === 'under_way';
   const openApplication = (): void => go.to('Application', { applicationId });
   return (
     <>
@@ -77,25 +79,8 @@ function Details({ booking }: { booking: Booking }): ReactNode {
           }}
         />
       )}
-      {hourlyRate !== null && pay !== null && booking.timesheet && (
-        <Row equal>
-          <Tile
-            tone="info"
-            icon="dollar-sign"
-            label={t('myShifts.booking.rate')}
-            value={format.exactMoney(hourlyRate)}
-          />
-          <Tile
-            tone="success"
-            icon="trending-up"
-            label={t('myShifts.booking.pay', {
-              duration: format.duration(booking.paidMinutes),
-            })}
-            value={format.exactMoney(pay)}
-          />
-        </Row>
-      )}
-      {phase !== 'cancelled' && <ArrivalCard booking={booking} />}
+      <DayPay booking={booking} />
+      {isAhead && <ArrivalCard booking={booking} />}
       {reminders.length > 0 && (
         <Card
           title={t('reminders.title')}
@@ -116,7 +101,13 @@ function Details({ booking }: { booking: Booking }): ReactNode {
           )}
         </Card>
       )}
-      <Card>
+      <Card gap="xs">
+        {!isAhead && facilityPhone ? (
+          <>
+            <CallRow phone={facilityPhone} />
+            <Divider />
+          </>
+        ) : null}
         <ListRow
           icon="list"
           title={t(
@@ -126,6 +117,7 @@ function Details({ booking }: { booking: Booking }): ReactNode {
           )}
           onPress={openApplication}
         />
+        <Divider />
         <ListRow
           icon="file-text"
           title={t('myShifts.seePosting')}
