@@ -16,6 +16,7 @@ export const settings = {
     label: 'Delete account',
     question: 'Delete your account?',
     keep: 'Keep account',
+    understood: 'Got it',
     blocked: "Your account can't be deleted yet",
     done: 'Your account was deleted.',
     clinician:

@@ -18,6 +18,7 @@ export const settings: typeof en = {
     label: 'Eliminar cuenta',
     question: '¿Eliminar tu cuenta?',
     keep: 'Conservarla',
+    understood: 'Entendido',
     blocked: 'Aún no se puede eliminar tu cuenta',
     done: 'Tu cuenta se eliminó.',
     clinician:

@@ -1,6 +1,7 @@
 import { accountRoutes, dataFileName } from '@mendshift/contract/accounts';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { useConfirm } from '@/components/ui/questions';
@@ -89,8 +90,17 @@ export function DeleteAccountRow(): ReactNode {
         work={leave}
       />
       {check?.blockedBy && (
-        <Dialog visible title={t('settings.deletion.blocked')} onClose={reset}>
-          <Text color="quiet">{t(`refusals.${check.blockedBy}`)}</Text>
+        <Dialog
+          visible
+          title={t('settings.deletion.blocked')}
+          onClose={reset}
+          footer={
+            <Button label={t('settings.deletion.understood')} onPress={reset} />
+          }
+        >
+          <Text variant="large" color="quiet">
+            {t(`refusals.${check.blockedBy}`)}
+          </Text>
         </Dialog>
       )}
     </>

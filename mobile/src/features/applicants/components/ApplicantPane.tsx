@@ -1,8 +1,8 @@
 import type { ApplicantProfile } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Identity } from '@/components/ui/Identity';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pane } from '@/components/ui/Pane';
 import { QueryState } from '@/components/ui/QueryState';
@@ -55,21 +55,19 @@ function Profile({ profile, onRefresh }: ProfileProps): ReactNode {
         )
       }
     >
-      <Row gap="lg">
-        <Avatar name={clinician.name} size="large" />
-        <Stack gap="xs" grow>
-          <Text role="heading" aria-level={2} variant="title">
-            {clinician.name}
-          </Text>
-          <Text color="quiet">{t(`disciplines.${clinician.discipline}`)}</Text>
-          <Row gap="xs" wrap>
+      <Row>
+        <Stack grow>
+          <Identity
+            name={clinician.name}
+            kind={t(`disciplines.${clinician.discipline}`)}
+          >
             <StandingTag applicant={profile} />
             <Tag
               tone="info"
               icon="award"
               label={t('applicants.years', { count: clinician.yearsExp })}
             />
-          </Row>
+          </Identity>
         </Stack>
         {!hasDecisionRow(profile) &&
           profile.closedReason !== 'account_deleted' && (

@@ -2,20 +2,9 @@ import type { Applicant } from '@mendshift/contract/schedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui/Tag';
-import type { Tone } from '@/theme';
+import { standingLook } from '@/features/applications/helpers/looks';
 import { nextDayOf } from '../helpers/days';
 import { AttendanceTag } from './AttendanceTag';
-
-const tones: Record<Applicant['status'], Tone> = {
-  applied: 'info',
-  shortlisted: 'violet',
-  offered: 'warning',
-  accepted: 'success',
-  declined: 'neutral',
-  rejected: 'neutral',
-  withdrawn: 'neutral',
-  cancelled: 'danger',
-};
 
 /** The application's status, or once she is booked, whether she is coming. */
 export function StandingTag({
@@ -27,5 +16,10 @@ export function StandingTag({
   const { status, days } = applicant;
   const day = days.length === 1 ? days[0] : nextDayOf(applicant);
   if (status === 'accepted' && day) return <AttendanceTag day={day} />;
-  return <Tag tone={tones[status]} label={t(`applicants.status.${status}`)} />;
+  return (
+    <Tag
+      tone={standingLook(applicant).tone}
+      label={t(`applicants.status.${status}`)}
+    />
+  );
 }

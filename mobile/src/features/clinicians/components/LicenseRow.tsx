@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { StatusTag } from '@/features/verification/components/StatusTag';
+import { VerificationTag } from '@/features/verification/components/VerificationTag';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { daysLeft } from '../helpers/renewal';
@@ -21,7 +21,7 @@ export function LicenseRow({ license }: { license: License }): ReactNode {
       <Stack gap="none" grow>
         <Row justify="space-between" wrap>
           <Text variant="heading">{format.state(license.state)}</Text>
-          <StatusTag status={license.status} />
+          <VerificationTag status={license.status} />
         </Row>
         <Text color="quiet">
           {t('profile.licenses.numbered', { number: license.number })}

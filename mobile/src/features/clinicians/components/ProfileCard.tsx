@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { Identity } from '@/components/ui/Identity';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { ContactLines } from '@/features/verification/components/ContactLines';
-import { Identity } from '@/features/verification/components/Identity';
+import { VerificationTag } from '@/features/verification/components/VerificationTag';
 import { useFormat } from '@/hooks/useFormat';
 
 interface ProfileCardProps {
@@ -30,8 +31,9 @@ export function ProfileCard({
       <Identity
         name={profile.name}
         kind={t(`disciplines.${profile.discipline}`)}
-        status={profile.verification}
-      />
+      >
+        <VerificationTag status={profile.verification} />
+      </Identity>
       <Divider />
       <Row wrap>
         {profile.specialties.map((specialty) => (

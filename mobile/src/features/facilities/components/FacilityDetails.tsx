@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { Identity } from '@/components/ui/Identity';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { PlaceMap } from '@/features/places/components/PlaceMap';
 import { ContactLines } from '@/features/verification/components/ContactLines';
-import { Identity } from '@/features/verification/components/Identity';
+import { VerificationTag } from '@/features/verification/components/VerificationTag';
 import { useFormat } from '@/hooks/useFormat';
 
 interface FacilityDetailsProps {
@@ -27,11 +28,9 @@ export function FacilityDetails({
   const zone = usTimeZones.find((each) => each === facility.timeZone);
   return (
     <Card gap="md">
-      <Identity
-        name={facility.name}
-        kind={t(`facilityTypes.${facility.type}`)}
-        status={facility.verification}
-      />
+      <Identity name={facility.name} kind={t(`facilityTypes.${facility.type}`)}>
+        <VerificationTag status={facility.verification} />
+      </Identity>
       <Divider />
       <ContactLines>
         <InfoRow icon="mail">{email}</InfoRow>

@@ -1,11 +1,12 @@
 import type { HoursPreview } from '@mendshift/contract/timesheets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Chips } from '@/components/ui/Chips';
+import type { FieldProps } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { TimeField } from '@/components/ui/TimeField';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrow } from '@/theme';
 import { toClockTime, wallTimeOf } from '../helpers/clockTimes';
 
 const ends = ['clockIn', 'clockOut'] as const;
@@ -13,10 +14,9 @@ type End = (typeof ends)[number];
 const icons = { clockIn: 'log-in', clockOut: 'log-out' } as const;
 
 interface ClockFieldsProps {
-  field: (name: End) => {
+  field: (name: End) => Pick<FieldProps, 'error' | 'ref'> & {
     value: string;
     onChange: (clockTime: string) => void;
-    error?: string;
   };
   preview: HoursPreview | undefined;
   /** A time on any other date says which. */
@@ -30,17 +30,18 @@ export function ClockFields({
 }: ClockFieldsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasRoomForIcons = useWindowDimensions().width >= 360;
+  const isNarrow = useIsNarrow();
 
   function timeField(end: End): ReactNode {
-    const { value, onChange, error } = field(end);
+    const { value, onChange, error, ref } = field(end);
     const problem = preview?.problems[end];
     const readDate = preview?.readings[end][0]?.date ?? date;
     return (
       <TimeField
         key={end}
+        ref={ref}
         label={t(`timesheets.${end}`)}
-        icon={hasRoomForIcons ? icons[end] : null}
+        icon={isNarrow ? null : icons[end]}
         value={wallTimeOf(value)}
         onChange={onChange}
         hint={readDate === date ? undefined : format.day(readDate)}

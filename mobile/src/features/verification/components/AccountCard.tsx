@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { StatusTag } from './StatusTag';
+import { VerificationTag } from './VerificationTag';
 
 interface AccountCardProps {
   account: Account;
@@ -46,7 +46,7 @@ export function AccountCard({
                 {waited}
               </Text>
             ) : (
-              <StatusTag status={account.verification} />
+              <VerificationTag status={account.verification} />
             )}
           </Row>
           <Text color="quiet">

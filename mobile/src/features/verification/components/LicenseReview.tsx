@@ -10,7 +10,7 @@ import { DocumentViewer } from '@/features/files/components/DocumentViewer';
 import { FileList } from '@/features/files/components/FileList';
 import { useFormat } from '@/hooks/useFormat';
 import { Fact } from './Fact';
-import { StatusTag } from './StatusTag';
+import { VerificationTag } from './VerificationTag';
 
 interface LicenseReviewProps {
   holder: Profile;
@@ -36,7 +36,7 @@ export function LicenseReview({
             state: format.state(license.state),
           })}
         </Text>
-        <StatusTag status={license.status} />
+        <VerificationTag status={license.status} />
       </Row>
       {duplicates.map(({ userId, name }) => (
         <Banner

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { Identity } from '@/components/ui/Identity';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,7 @@ import { FileList } from '@/features/files/components/FileList';
 import { useFormat } from '@/hooks/useFormat';
 import { DecisionHistory } from './DecisionHistory';
 import { Fact } from './Fact';
-import { Identity } from './Identity';
+import { VerificationTag } from './VerificationTag';
 import { LicenseReview } from './LicenseReview';
 
 interface SubmissionDetailsProps {
@@ -87,11 +88,9 @@ function Who({
     );
   return (
     <Card gap="md">
-      <Identity
-        name={email}
-        kind={t(`verification.role.${role}`)}
-        status="draft"
-      />
+      <Identity name={email} kind={t(`verification.role.${role}`)}>
+        <VerificationTag status="draft" />
+      </Identity>
       <Text color="quiet">{t('verification.submission.notSetUp')}</Text>
     </Card>
   );

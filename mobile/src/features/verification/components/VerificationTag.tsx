@@ -13,7 +13,7 @@ const looks: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
   expired: { tone: 'danger', icon: 'alert-triangle' },
 };
 
-export function StatusTag({
+export function VerificationTag({
   status,
 }: {
   status: VerificationStatus;
