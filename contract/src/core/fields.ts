@@ -88,7 +88,7 @@ export const weekdays = someOf<number>([0, 1, 2, 3, 4, 5, 6]);
 
 /** `YYYY-MM-DD`, with no zone. */
 export const localDate = z.iso
-  .date(problem('date'))
+  .date({ error: ({ input }) => problem(input === '' ? 'no_date' : 'date') })
   .refine((date) => date >= '2000' && date < '2100', problem('date'));
 
 /** `HH:mm` on a wall clock. */

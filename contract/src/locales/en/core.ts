@@ -29,6 +29,7 @@ export const problems = {
   dollars: 'Write the amount like 68 or 1,068.50.',
   email: 'Write the address like name@example.com.',
   date: 'Choose a real date.',
+  no_date: 'Choose a date.',
   time: 'Choose a time.',
   time_zone: "That isn't a known time zone.",
   cursor: "This page marker isn't valid. Load the list again.",

@@ -32,6 +32,7 @@ export const problems: typeof en.problems = {
   dollars: 'Escribe la cantidad así: 68 o 1,068.50.',
   email: 'Escribe el correo así: nombre@example.com.',
   date: 'Elige una fecha real.',
+  no_date: 'Elige una fecha.',
   time: 'Elige una hora.',
   time_zone: 'No es una zona horaria conocida.',
   cursor: 'El marcador de página no es válido. Vuelve a cargar la lista.',
