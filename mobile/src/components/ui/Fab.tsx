@@ -16,6 +16,8 @@ export function Fab({
   return (
     <FAB
       icon={({ size }) => <Icon name={icon} size={size} color="onAction" />}
+      // Paper would spin the icon on every render, taking it for a new one.
+      animated={false}
       label={label}
       onPress={() => onPress()}
       style={[

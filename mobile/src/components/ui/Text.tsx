@@ -52,6 +52,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  // In a browser, one long word would otherwise push its neighbors out of the row.
+  grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
 });

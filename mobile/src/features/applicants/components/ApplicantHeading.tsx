@@ -27,10 +27,8 @@ export function ApplicantHeading({
     <Row gap="md">
       <Avatar name={clinician.name} />
       <Stack gap="none" grow>
-        <Row align="flex-start">
-          <Text variant="heading" grow>
-            {clinician.name}
-          </Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="heading">{clinician.name}</Text>
           <StandingTag applicant={applicant} />
         </Row>
         <Text color="quiet">{background.filter(Boolean).join(' · ')}</Text>

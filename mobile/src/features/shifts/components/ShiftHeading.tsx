@@ -49,10 +49,10 @@ export function ShiftHeading({
         <Text role="heading" aria-level={2} variant="headline">
           {words.title(shift)}
         </Text>
-        <Row gap="xs" wrap>
+        <Row wrap>
           <Link label={facility.name} onPress={onOpenFacility} />
           <Row gap="xs">
-            <Rating value={facility.ratingAvg} afterText />
+            <Rating value={facility.ratingAvg} />
             <Text color="quiet">
               {t('shiftDetail.reviews', { count: facility.ratingCount })}
             </Text>
