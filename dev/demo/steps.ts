@@ -1,10 +1,24 @@
-import type { BookedDay } from '@mendshift/contract/applications';
-import type { PostingInput } from '@mendshift/contract/shifts';
+import type { Application, BookedDay } from '@mendshift/contract/applications';
+import {
+  feedRoutes,
+  type PostingInput,
+  type Shift,
+} from '@mendshift/contract/shifts';
 import { timesheetsRoutes } from '@mendshift/contract/timesheets';
 import type { Person } from '../../server/test/person';
-import { book, daysOf } from '../../server/test/scenarios/bookings';
+import { apply, book, daysOf } from '../../server/test/scenarios/bookings';
 import { postShift } from '../../server/test/scenarios/postings';
 import { inTurn } from './cast';
+
+/** She opens the posting first, as she must in the app, so that its funnel narrows. */
+export async function openAndApply(
+  clinician: Person,
+  shift: Shift,
+  note?: string,
+): Promise<Application> {
+  await clinician.call(feedRoutes.getShift, { params: shift, query: {} });
+  return apply(clinician, shift, note);
+}
 
 /** Posts a shift and books someone on it. Returns her first day, or the one at `index`. */
 export async function fill(
@@ -14,6 +28,7 @@ export async function fill(
   index = 0,
 ): Promise<BookedDay & { shiftId: string }> {
   const shift = await postShift(facility, posting);
+  await clinician.call(feedRoutes.getShift, { params: shift, query: {} });
   const days = await daysOf(clinician, await book(facility, clinician, shift));
   return { ...inTurn(days, index), shiftId: shift.id };
 }

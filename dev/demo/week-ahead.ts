@@ -4,12 +4,12 @@ import {
   postingChangeRoutes,
 } from '@mendshift/contract/applications';
 import { addDays, feedRoutes } from '@mendshift/contract/shifts';
-import { apply, offer } from '../../server/test/scenarios/bookings';
+import { offer } from '../../server/test/scenarios/bookings';
 import { postShift } from '../../server/test/scenarios/postings';
 import type { DemoCalendar } from './calendar';
 import { caseload, hours } from './caseloads';
 import type { Cast } from './cast';
-import { fill } from './steps';
+import { fill, openAndApply } from './steps';
 import type { Story } from './timeline';
 
 /** Cedar Bend's schedule: filled and open postings, applicants at each step, and a contract with a dropped day. */
@@ -46,7 +46,7 @@ export async function* cedarsWeek(cast: Cast, calendar: DemoCalendar): Story {
   });
 
   yield { hours: -22 };
-  await apply(
+  await openAndApply(
     cast.renee,
     await postShift(cedar, {
       ...caseload('COTA', 0),
@@ -61,14 +61,15 @@ export async function* cedarsWeek(cast: Cast, calendar: DemoCalendar): Story {
     headcount: 2,
     urgent: true,
   });
-  const shortlisted = await maya.call(applicationRoutes.apply, {
-    params: urgent,
-    body: { note: 'I covered this unit last month.' },
-  });
+  const shortlisted = await openAndApply(
+    maya,
+    urgent,
+    'I covered this unit last month.',
+  );
   await cedar.call(applicationRoutes.shortlist, { params: shortlisted });
   yield { hours: -4 };
   for (const applicant of [cast.jon, cast.lena, cast.wade])
-    await apply(applicant, urgent);
+    await openAndApply(applicant, urgent);
 }
 
 /** Dana's shifts: two bookings, a raise, a cancellation, applications, saved postings and an offer. */
@@ -99,7 +100,7 @@ export async function* danasWeek(
     params: { id: cancelled.shiftId },
     body: { reason: 'Low census' },
   });
-  const shortlisted = await apply(
+  const shortlisted = await openAndApply(
     dana,
     await postShift(stride, {
       ...caseload('PT', 4),
@@ -114,7 +115,7 @@ export async function* danasWeek(
     salaryMin: 92_000,
     salaryMax: 108_000,
   } satisfies Parameters<typeof postShift>[1];
-  await apply(
+  await openAndApply(
     dana,
     await postShift(cedar, {
       ...caseload('PT', 2),
