@@ -53,6 +53,22 @@ test('acceptance 2: approval enables Apply on her open screen', async ({
   await expect(hers.getByText('Verified', { exact: true })).toHaveCount(2);
 });
 
+test('on a phone, each approval returns to a shorter queue', async ({
+  world,
+  open,
+}) => {
+  for (const name of ['Ana Ruiz', 'Ben Cole', 'Cleo Park'])
+    await aClinician(world, { name, verified: false });
+  const queue = await open(await world.signIn('admin'), '/queue');
+
+  for (const name of [/Ana Ruiz/, /Ben Cole/]) {
+    await button(queue, name).click();
+    await button(queue, 'Approve').click();
+    await expect(button(queue, /Cleo Park/)).toBeVisible();
+    await expect(button(queue, name)).toBeHidden();
+  }
+});
+
 test('a new clinician sets up her profile, through a failed upload and a mistyped phone', async ({
   world,
   open,

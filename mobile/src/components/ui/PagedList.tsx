@@ -7,6 +7,7 @@ import { itemsOf } from '@/services/api/endpoints';
 import { space } from '@/theme';
 import { Button } from './Button';
 import { Column } from './Column';
+import { ListCell } from './ListCell';
 import { QueryState, type Query } from './QueryState';
 import { SectionLabel } from './SectionLabel';
 import { Spinner } from './Spinner';
@@ -73,6 +74,7 @@ export function PagedList<Item>({
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => {
         const label = labelAbove(item, index);
         return (
