@@ -27,7 +27,8 @@ export async function serveWebApp(
   }
   app.setNotFoundHandler((request, reply) => {
     const isScreen =
-      request.method === 'GET' && !/^\/api(\/|$)|^[^?]*\./.test(request.url);
+      ['GET', 'HEAD'].includes(request.method) &&
+      !/^\/api(\/|$)|^[^?]*\./.test(request.url);
     if (!root || !isScreen) throw notFound();
     return reply.sendFile('index.html');
   });
