@@ -17,8 +17,7 @@ export const webRoot = devAppUrl
 export const phone = { width: 390, height: 844 };
 export const desk = { width: 1280, height: 800 };
 
-export const appUrl = (world: World, path: string) =>
-  (devAppUrl ?? world.url) + path;
+const appUrl = (world: World, path: string) => (devAppUrl ?? world.url) + path;
 
 /** Notes console errors, uncaught errors and requests to any outside host. */
 function watchForFaults(page: Page, faults: string[]) {

@@ -2,13 +2,7 @@ import { z } from 'zod';
 import { disciplines, id, instant, shiftTypes, specialties } from '../core';
 import { facilityCard } from '../facilities';
 
-export const shiftStatuses = [
-  'open',
-  'filled',
-  'cancelled',
-  'completed',
-] as const;
-export type ShiftStatus = (typeof shiftStatuses)[number];
+const shiftStatuses = ['open', 'filled', 'cancelled', 'completed'] as const;
 
 /** What, when and for how much. Dates and times are on the facility's wall clock. */
 const terms = z.object({

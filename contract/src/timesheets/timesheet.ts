@@ -8,13 +8,12 @@ import {
   specialties,
 } from '../core';
 
-export const timesheetStatuses = [
+const timesheetStatuses = [
   'draft',
   'submitted',
   'approved',
   'rejected',
 ] as const;
-export type TimesheetStatus = (typeof timesheetStatuses)[number];
 
 /** Where a booked day's timesheet stands, also before there is one. */
 export const timesheetStates = [

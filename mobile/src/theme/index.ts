@@ -6,6 +6,6 @@ export {
   useIsWide,
   type Space,
 } from './metrics';
-export { brand, type Theme, type Tone } from './palettes';
+export { brand, type Tone } from './palettes';
 export { fontFiles, fonts, typeScale } from './typography';
 export { makeStyles, useInk, useTheme, type Ink } from './useTheme';

@@ -9,7 +9,7 @@ export {
   queryFor,
   undoOnFailure,
 } from './endpoints';
-export { isOffline, toApiError, type ApiError } from './errors';
+export { isOffline, toApiError } from './errors';
 
 /** Each feature injects its endpoints from its own `api.ts`. */
 export const api = createApi({
