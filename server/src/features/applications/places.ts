@@ -1,5 +1,6 @@
 import { briefOf } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
+import { isVerified } from '#features/facilities/is-verified';
 import { applicationEvents } from '#features/notifications/catalogue/applications';
 import type { TurnDown } from '#features/notifications/catalogue/applications/facts';
 import { notify } from '#features/notifications/notify';
@@ -8,6 +9,7 @@ import { alertMatches, retractAlerts } from '#features/shifts/alerts';
 import type { Tx } from '#platform/db/transact';
 import {
   lockApplicants,
+  lockShift,
   type LockedApplication,
   type FullShift,
 } from './locks';
@@ -47,7 +49,8 @@ export async function stopRecruiting(
   });
 }
 
-async function reopen(tx: Tx, shift: FullShift): Promise<void> {
+/** Invites back those who lost out when it filled, and alerts its matches. Nobody who has been told is told again. */
+async function recruit(tx: Tx, shift: FullShift): Promise<void> {
   await notify(tx, applicationEvents.placeReopened, {
     to: sql`
       select a.clinician_id
@@ -57,12 +60,37 @@ async function reopen(tx: Tx, shift: FullShift): Promise<void> {
         and not exists (
           select from bookings b
           where b.clinician_id = c.id and b.status = 'booked' and tstzrange(b.starts_at, b.ends_at) && s.work_spans
+        )
+        and not exists (
+          select from events e join notifications n on n.event_id = e.id
+          where e.ref_id = s.id and e.name = ${applicationEvents.placeReopened.name}
+            and e.retracted_because is null and n.user_id = c.id
         )`,
     refId: shift.id,
     data: { shift: briefOf(shift) },
     expiresAt: shift.start,
   });
   await alertMatches(tx, shift.id);
+}
+
+/** Call it when a facility is approved, to announce the places that reopened while it waited. */
+export async function resumeRecruiting(
+  tx: Tx,
+  facilityId: string,
+): Promise<void> {
+  const ahead = await tx
+    .selectFrom('shifts')
+    .select('id')
+    .where('facilityId', '=', facilityId)
+    .where('status', 'in', ['open', 'filled'])
+    .where('startsAt', '>', tx.now)
+    .orderBy('id')
+    .execute();
+  for (const { id } of ahead) {
+    // Filled ones are locked too, since one may be reopening at this moment.
+    const shift = await lockShift(tx, id);
+    if (shift.status === 'open') await recruit(tx, shift);
+  }
 }
 
 /** Counts a posting's places again, and fills or reopens it to match. One that has started keeps its status. */
@@ -84,7 +112,10 @@ export async function settlePlaces(tx: Tx, shift: FullShift): Promise<void> {
     .execute();
 
   if (status === shift.status) return;
-  if (status === 'open') return reopen(tx, shift);
+  if (status === 'open') {
+    if (await isVerified(tx, shift.facilityId)) await recruit(tx, shift);
+    return;
+  }
   await stopRecruiting(tx, shift.id, 'filled');
   await turnDown(
     tx,

@@ -2,6 +2,7 @@ import { toCrowd } from '@mendshift/contract/matching';
 import type { scheduleRoutes } from '@mendshift/contract/schedule';
 import { sql } from 'kysely';
 import { placesToRepost } from '#features/applications/gaps';
+import { isVerified } from '#features/facilities/is-verified';
 import { markOpened } from '#features/notifications/mark-opened';
 import { isListed } from '#features/shifts/is-listed';
 import { loadShift } from '#features/shifts/load-shifts';
@@ -46,6 +47,7 @@ export const getPosting: Handler<typeof scheduleRoutes.getPosting> = async (
     loadShift(db, params.id),
     markOpened(db, caller.id, [params.id], now),
   ]);
+  const canPost = await isVerified(db, shift.facilityId);
   const hasStarted = new Date(shift.start) <= now;
   const canChange = row.hasDaysAhead && shift.status !== 'cancelled';
   return {
@@ -59,10 +61,10 @@ export const getPosting: Handler<typeof scheduleRoutes.getPosting> = async (
       applied: row.applied,
     },
     can: {
-      edit: canChange,
+      edit: canPost && canChange,
       cancel: canChange,
-      makeUrgent: isListed(shift, now) && !shift.urgent,
-      repostRest: row.placesToRepost > 0,
+      makeUrgent: canPost && isListed(shift, now) && !shift.urgent,
+      repostRest: canPost && row.placesToRepost > 0,
     },
   };
 };

@@ -1,6 +1,7 @@
 import type { License } from '@mendshift/contract/clinicians';
 import { foldName } from '@mendshift/contract/places';
 import type { Submission } from '@mendshift/contract/verification';
+import { resumeRecruiting } from '#features/applications/places';
 import { deleteLicenses } from '#features/clinicians/documents';
 import { loadLicenses } from '#features/clinicians/licenses';
 import {
@@ -46,7 +47,7 @@ function superseded(licenses: License[], approved: License[]): License[] {
 }
 
 export const approve = decide('approved', async (tx, submission) => {
-  const { userId, profile } = submission;
+  const { userId, profile, facility } = submission;
   const data = await decideLicenses(tx, submission, {
     status: 'verified',
     rejectReason: null,
@@ -61,6 +62,7 @@ export const approve = decide('approved', async (tx, submission) => {
     refId: userId,
     data,
   });
+  if (facility) await resumeRecruiting(tx, facility.id);
   return { verification: 'verified', rejectReason: null };
 });
 

@@ -7,6 +7,7 @@ import {
   type Shift,
 } from '@mendshift/contract/shifts';
 import { sql } from 'kysely';
+import { requireVerifiedFacility } from '#features/facilities/require-verified-facility';
 import type { Revision } from '#features/notifications/catalogue/applications/changes';
 import { retract } from '#features/notifications/retract';
 import { alertMatches } from '#features/shifts/alerts';
@@ -122,6 +123,7 @@ export const editShift: Handler<typeof postingChangeRoutes.editShift> = (
   services,
 ) =>
   transact(services, async (tx) => {
+    await requireVerifiedFacility(tx, caller);
     const before = await lockOwnShift(tx, params.id, caller);
     await lockCrew(tx, before.id);
     const shift = await saveEdit(tx, before, body);
