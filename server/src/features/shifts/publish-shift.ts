@@ -6,14 +6,16 @@ import { loadShift } from './load-shifts';
 import { planDays } from './plan-days';
 import { saveDays } from './shift-days';
 
-/** Stores a posting of a verified facility, and alerts the clinicians who match it. It may cover a `gap` in a contract. */
+/** Stores a posting of a verified facility, and alerts the clinicians who match it. It may cover a `gap` in a contract, or only some `dates` of one. */
 export async function publishShift(
   tx: Tx,
   facility: { id: string; timeZone: string },
   posting: Posting,
-  gap?: { contractId: string; bookingId?: string },
+  gap?: { contractId: string; bookingId?: string; dates?: string[] },
 ): Promise<Shift> {
-  const days = planDays(posting, facility.timeZone, tx.now);
+  const days = planDays(posting, facility.timeZone, tx.now).filter(
+    ({ date }) => gap?.dates?.includes(date) ?? true,
+  );
   const shift = await tx
     .insertInto('shifts')
     .values({
@@ -28,7 +30,11 @@ export async function publishShift(
   if (gap)
     await tx
       .insertInto('reposts')
-      .values({ shiftId: shift.id, ...gap })
+      .values({
+        shiftId: shift.id,
+        contractId: gap.contractId,
+        bookingId: gap.bookingId,
+      })
       .execute();
   await alertMatches(tx, shift.id);
   return loadShift(tx, shift.id);

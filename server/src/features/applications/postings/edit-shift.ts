@@ -14,13 +14,14 @@ import { alertMatches } from '#features/shifts/alerts';
 import { applyEdit } from '#features/shifts/apply-edit';
 import { postingColumns } from '#features/shifts/columns';
 import { loadShift } from '#features/shifts/load-shifts';
-import { replanDays } from '#features/shifts/plan-days';
+import { replanDays, type WorkingDay } from '#features/shifts/plan-days';
 import { loadDays, saveDays } from '#features/shifts/shift-days';
 import { transact, type Tx } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
 import { announceChange } from '#platform/realtime/changes';
 import { standDown } from '../bookings/end-booking';
+import { datesLeftOut } from '../gaps';
 import {
   loadFullShift,
   lockApplicants,
@@ -80,9 +81,17 @@ async function saveEdit(
     postingHours.parse(posting),
     postingHours.parse(shift),
   );
+  const leftOut = await datesLeftOut(tx, shift.id);
+  // A first or last day that the recruiter chose stands, even if another posting covers it.
+  const isKept = (
+    { date }: WorkingDay,
+    index: number,
+    all: WorkingDay[],
+  ): boolean =>
+    index === 0 || index === all.length - 1 || !leftOut.includes(date);
   const days = hasSameHours
     ? current
-    : replanDays(posting, shift.timeZone, tx.now, current);
+    : replanDays(posting, shift.timeZone, tx.now, current).filter(isKept);
   await tx
     .updateTable('shifts')
     .set(postingColumns(posting, days))

@@ -2,11 +2,10 @@ import type { postingChangeRoutes } from '@mendshift/contract/applications';
 import { requireVerifiedFacility } from '#features/facilities/require-verified-facility';
 import { applyEdit } from '#features/shifts/apply-edit';
 import { publishShift } from '#features/shifts/publish-shift';
-import { loadDays } from '#features/shifts/shift-days';
 import { transact } from '#platform/db/transact';
 import { conflict } from '#platform/http/refusal';
 import type { Handler } from '#platform/http/serve';
-import { canRepostDay, placesToRepost } from '../gaps';
+import { canRepostDay, loadUncoveredDays } from '../gaps';
 import { holdDay, lockOwnShift } from '../locks';
 
 export const repostDay: Handler<typeof postingChangeRoutes.repostDay> = (
@@ -41,20 +40,17 @@ export const repostRest: Handler<typeof postingChangeRoutes.repostRest> = (
   transact(services, async (tx) => {
     const facility = await requireVerifiedFacility(tx, caller);
     const shift = await lockOwnShift(tx, params.id, caller);
-    const { headcount } = await tx
-      .selectFrom('shifts as s')
-      .select(placesToRepost(tx.now).as('headcount'))
-      .where('id', '=', shift.id)
-      .executeTakeFirstOrThrow();
-    const [next, ...later] = (await loadDays(tx, shift.id)).filter(
-      ({ startsAt }) => startsAt > tx.now,
-    );
-    if (!next || headcount === 0) throw conflict('nothing_to_repost');
+    const days = await loadUncoveredDays(tx, shift.id, tx.now);
+    if (days.length === 0) throw conflict('nothing_to_repost');
 
-    const type = later.length > 0 ? shift.type : 'per_diem';
+    const dates = days.map(({ date }) => date);
     const posting = applyEdit(
-      { ...shift, type },
-      { date: next.date, headcount },
+      { ...shift, type: dates.length > 1 ? shift.type : 'per_diem' },
+      {
+        date: dates[0],
+        endDate: dates.at(-1),
+        headcount: Math.min(...days.map(({ places }) => places)),
+      },
     );
-    return publishShift(tx, facility, posting, { contractId: shift.id });
+    return publishShift(tx, facility, posting, { contractId: shift.id, dates });
   });
