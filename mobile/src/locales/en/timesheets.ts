@@ -103,6 +103,7 @@ export const timesheets = {
     },
   },
   export: {
+    open: 'Export',
     title: 'Export approved hours',
     period: 'Period',
     thisWeek: 'This week',

@@ -106,6 +106,7 @@ export const timesheets: typeof en = {
     },
   },
   export: {
+    open: 'Exportar',
     title: 'Exportar horas aprobadas',
     period: 'Período',
     thisWeek: 'Esta semana',

@@ -4,11 +4,11 @@ import {
 } from '@mendshift/contract/timesheets';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
-import { Row } from '@/components/ui/Row';
+import { ScrollRow } from '@/components/ui/ScrollRow';
 import { useGo } from '@/hooks/useGo';
 import { useListTimesheetsInfiniteQuery } from '../api';
 import { ExportHoursSheet } from './ExportHoursSheet';
@@ -57,24 +57,23 @@ export function TimesheetQueue({
         header={
           <>
             {header}
-            <Row gap="none" align="flex-start">
+            <ScrollRow>
               <Chips
                 label={t('timesheets.queue.filter')}
                 hideLabel
-                grow
                 options={options}
                 value={status}
                 onChange={setStatus}
               />
               {!shiftId && (
-                <IconButton
+                <Chip
                   icon="download"
-                  color="link"
-                  label={t('timesheets.export.title')}
+                  label={t('timesheets.export.open')}
+                  aria-label={t('timesheets.export.title')}
                   onPress={() => setIsExporting(true)}
                 />
               )}
-            </Row>
+            </ScrollRow>
           </>
         }
         empty={
