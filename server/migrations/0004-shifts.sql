@@ -14,6 +14,8 @@ create table shifts (
   start_time time not null,
   end_time time not null,
   break_minutes smallint not null,
+  -- The facility's zone when it posted, so that past days keep their hours if it moves.
+  time_zone text not null,
   -- Worked out from the working days, so that matching and lists read one row.
   starts_at timestamptz not null,
   ends_at timestamptz not null,

@@ -7,7 +7,7 @@ import { localMoment } from '#platform/zones';
 export const shiftColumns = sql`
   s.id, s.facility_id, s.type, s.disciplines, s.specialty, s.first_date, s.last_date, s.weekdays, s.start_time, s.end_time,
   s.starts_at, s.ends_at, s.break_minutes, s.day_count, s.paid_minutes, s.rate_cents, s.salary_min_cents, s.salary_max_cents,
-  s.headcount, s.filled, s.urgent, s.description, s.requirements, s.status, s.revision, s.updated_at,
+  s.headcount, s.filled, s.urgent, s.description, s.requirements, s.status, s.revision, s.updated_at, s.time_zone,
   json_build_object(
     'id', f.id, 'name', f.name, 'type', f.type, 'city', f.city, 'state', f.state, 'lat', f.lat, 'lng', f.lng,
     'timeZone', f.time_zone, 'ratingAvg', f.rating_avg, 'ratingCount', f.rating_count
@@ -18,7 +18,6 @@ type Derived =
   | 'end'
   | 'date'
   | 'endDate'
-  | 'timeZone'
   | 'zoneLabel'
   | 'hourlyRate'
   | 'salaryMin'
@@ -42,10 +41,7 @@ const inDollars = (cents: number | null): number | null =>
 
 /** Every field is named, because spreading a row this wide took a fifth of the server's time for a page of the feed. */
 export function toShift(row: ShiftRow): Shift {
-  const { at, timeZone, zoneLabel } = localMoment(
-    row.startsAt,
-    row.facility.timeZone,
-  );
+  const { at, timeZone, zoneLabel } = localMoment(row.startsAt, row.timeZone);
   return {
     id: row.id,
     facilityId: row.facilityId,

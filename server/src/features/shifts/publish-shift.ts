@@ -21,6 +21,7 @@ export async function publishShift(
     .values({
       ...postingColumns(posting, days),
       facilityId: facility.id,
+      timeZone: facility.timeZone,
       createdAt: tx.now,
       updatedAt: tx.now,
     })

@@ -42,7 +42,7 @@ export async function selectDays<Row extends DayRow>(
     select
       b.id as booking_id, b.application_id, b.shift_id, b.facility_id, b.clinician_id, b.status as booking_status,
       b.starts_at, b.ends_at, b.break_minutes as scheduled_break_minutes, b.rate_cents,
-      f.name as facility_name, f.owner_id, f.time_zone, c.name as clinician_name, c.discipline, s.specialty,
+      f.name as facility_name, f.owner_id, s.time_zone, c.name as clinician_name, c.discipline, s.specialty,
       t.id, t.clock_in, t.clock_out, t.break_minutes, t.paid_minutes, t.notes,
       t.status, t.reason, t.revision, t.submitted_at, t.decided_at
     from bookings as b

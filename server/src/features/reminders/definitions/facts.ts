@@ -10,7 +10,7 @@ export const postingFacts: DataColumns<PostingFacts> = {
   disciplines: 's.disciplines',
   specialty: 's.specialty',
   facilityName: 'f.name',
-  timeZone: 'f.time_zone',
+  timeZone: 's.time_zone',
   start: 's.starts_at',
 };
 
