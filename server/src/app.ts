@@ -8,6 +8,7 @@ import { createDb, openPool } from '#platform/db/connect';
 import { createHttp } from '#platform/http/create-http';
 import { setHeaders } from '#platform/http/headers';
 import { serveOpenApi } from '#platform/http/openapi';
+import { setRateLimit } from '#platform/http/rate-limit';
 import { serveApi } from '#platform/http/serve-api';
 import { serveWebApp } from '#platform/http/web-app';
 import { createJobRunner } from '#platform/jobs/runner';
@@ -55,6 +56,7 @@ async function createApp(
 ): Promise<FastifyInstance> {
   const app = createHttp(services);
   await setHeaders(app);
+  await setRateLimit(app, services);
   await serveOpenApi(app);
   serveMetrics(app, services);
   serveHealth(app, jobs, services);

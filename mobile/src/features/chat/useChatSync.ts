@@ -43,7 +43,7 @@ export function useChatSync(): void {
   useSocketEvent('refused', ({ clientId, code, message, fields }) => {
     if (!clientId) return;
     dispatch(
-      code === 'server_error'
+      code === 'server_error' || code === 'too_many_requests'
         ? sendingStalled()
         : refusalChanged({ clientId, refusal: fields?.body ?? message }),
     );

@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { Feature } from '../feature';
 import type { Authenticate, Services } from '../services';
@@ -11,12 +10,7 @@ export async function serveApi(
   authenticate: Authenticate,
 ): Promise<void> {
   async function routes(api: FastifyInstance): Promise<void> {
-    // Counted by person once signed in, so a hospital's staff behind one address don't share a limit.
-    await api.register(rateLimit, {
-      hook: 'preParsing',
-      max: services.settings.requestsPerMinute,
-      keyGenerator: (request) => request.caller?.id ?? request.ip,
-    });
+    api.addHook('preParsing', api.rateLimit());
     api.addHook('onRequest', (_request, reply, done) => {
       // A phone's own clock may be wrong, so countdowns and "today" go by the server's.
       reply

@@ -31,6 +31,7 @@ export function converse(
   handlers: FrameHandler[],
   services: Services,
   authenticate: Authenticate,
+  limitRate: (caller: Caller) => Promise<void>,
 ): void {
   const signInTimer = setTimeout(
     () => socket.close(tryAgainCloseCode),
@@ -69,13 +70,11 @@ export function converse(
     const handler = handlers.find(({ event }) => event === frame?.event);
     if (!handler) throw new Refusal(400, 'unreadable_request');
     const caller = await identify();
+    if (!caller) return;
+    await limitRate(caller);
     const { data, error } = clientFrames[handler.event].safeParse(frame?.data);
     if (error) throw invalid(problemsOf(error));
-    if (caller)
-      await handler.handle(
-        { data: data as never, caller, connection },
-        services,
-      );
+    await handler.handle({ data: data as never, caller, connection }, services);
   }
 
   function refuse(err: unknown, frame: Frame | undefined): void {

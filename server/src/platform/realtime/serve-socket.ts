@@ -1,6 +1,6 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from '../http/refusal';
+import { notFound, Refusal } from '../http/refusal';
 import type { Authenticate, Services } from '../services';
 import { converse } from './conversation';
 import type { FrameHandler } from './frames';
@@ -18,15 +18,21 @@ export async function serveSocket(
     errorHandler: (_error, socket) => socket.close(),
   });
   const silent = new WeakSet<WebSocket>();
+  const countRequest = app.createRateLimit();
 
   app.route({
     method: 'GET',
     url: '/api/socket',
     schema: { hide: true },
     handler: () => notFound(),
-    wsHandler: (socket) => {
+    wsHandler: (socket, request) => {
       socket.on('pong', () => silent.delete(socket));
-      converse(socket, handlers, services, authenticate);
+      converse(socket, handlers, services, authenticate, async (caller) => {
+        request.caller = caller;
+        const count = await countRequest(request);
+        if (!count.isAllowed && count.isExceeded)
+          throw new Refusal(429, 'too_many_requests');
+      });
     },
   });
 
