@@ -11,13 +11,22 @@ export interface Signal<Payload> {
 
 export type AnySignal = Signal<never>;
 
+interface Envelope {
+  name: string;
+  payload: unknown;
+}
+
+/** Shared by all signals: pg-listen rejoins its channels all at once, and pg wants one query at a time. */
+const channel = 'signals';
+
 /** Inside a transaction, the servers hear of it only on commit. */
 export async function emit<Payload>(
   db: Db,
   signal: Signal<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await sql`select pg_notify(${signal.name}, ${JSON.stringify(payload)})`.execute(
+  const envelope: Envelope = { name: signal.name, payload };
+  await sql`select pg_notify(${channel}, ${JSON.stringify(envelope)})`.execute(
     db,
   );
 }
@@ -38,17 +47,19 @@ export async function listenForSignals(
   );
   await subscriber.connect();
 
-  for (const { name, receive } of signals) {
-    subscriber.notifications.on(name, (payload: unknown) => {
-      const relay = (async () => receive(payload as never, services))()
-        .catch((err: unknown) =>
-          log.error({ err, signal: name }, 'signal failed'),
-        )
-        .finally(() => underWay.delete(relay));
-      underWay.add(relay);
-    });
-    await subscriber.listenTo(name);
-  }
+  const receivers = new Map(
+    signals.map(({ name, receive }) => [name, receive]),
+  );
+  subscriber.notifications.on(channel, ({ name, payload }: Envelope) => {
+    const receive = receivers.get(name);
+    const relay = (async () => receive?.(payload as never, services))()
+      .catch((err: unknown) =>
+        log.error({ err, signal: name }, 'signal failed'),
+      )
+      .finally(() => underWay.delete(relay));
+    underWay.add(relay);
+  });
+  await subscriber.listenTo(channel);
   // Signals sent while we were away are gone, so the apps must catch up.
   subscriber.events.on('connected', () => {
     for (const connection of hub.connections())
