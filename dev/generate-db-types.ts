@@ -14,8 +14,10 @@ const typedColumns = sql<{
   name: string;
   module: string;
   hasDefault: boolean;
+  isEnum: boolean;
 }>`
-  select relname || '.' || attname as column, tag[1] as type, tag[2] as name, tag[3] as module, atthasdef as "hasDefault"
+  select relname || '.' || attname as column, tag[1] as type, tag[2] as name, tag[3] as module, atthasdef as "hasDefault",
+    exists (select from pg_type where typtype = 'e' and typname = lower(tag[2])) as "isEnum"
   from pg_description
   join pg_attribute on attrelid = objoid and attnum = objsubid
   join pg_class on pg_class.oid = objoid,
@@ -37,7 +39,10 @@ try {
     camelCase: true,
     includePattern: 'public.*',
     customImports: Object.fromEntries(
-      rows.map(({ name, module }) => [name, `@mendshift/contract/${module}`]),
+      // An enum's type is generated here under the same name.
+      rows
+        .filter(({ isEnum }) => !isEnum)
+        .map(({ name, module }) => [name, `@mendshift/contract/${module}`]),
     ),
     // As the server's connections parse them.
     typeMapping: {

@@ -5,12 +5,7 @@ import { describe, expect } from 'vitest';
 import { test, type World } from '#test';
 import { aClinician, aFacility } from '#test/scenarios/people';
 import { contract, fullTime } from '#test/scenarios/postings';
-import {
-  bookDay,
-  submitAndApprove,
-  submitHours,
-  thatEvening,
-} from '#test/scenarios/timesheets';
+import { bookDay, submitHours, thatEvening } from '#test/scenarios/timesheets';
 
 const {
   getTimesheet,
