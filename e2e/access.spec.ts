@@ -13,6 +13,7 @@ import { aClinician, aFacility } from '../server/test/scenarios/people';
 import { postShift } from '../server/test/scenarios/postings';
 import { planTours, type Tour } from './screens/tours';
 import { desk } from './support/open-app';
+import { switchScheme } from './support/switch-scheme';
 import { expect, test } from './support/test';
 import { waitForData } from './support/wait-for-data';
 
@@ -24,13 +25,10 @@ async function seriousFaults(page: Page, where: string) {
 
   const faults: string[] = [];
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await switchScheme(page, colorScheme);
     // The two schemes differ only in color.
     const rules = colorScheme === 'dark' ? { runOnly: ['color-contrast'] } : {};
     const violations = await page.evaluate(async (only) => {
-      // The app hears of the new scheme with the next frame, and has drawn it by the one after.
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
       return (
         await window.axe.run({
           ...only,

@@ -2,6 +2,7 @@ import type { Language } from '@mendshift/contract/core';
 import type { Page } from '@playwright/test';
 import { Refusal } from '../../server/src/platform/http/refusal';
 import { phone } from '../support/open-app';
+import { switchScheme } from '../support/switch-scheme';
 import { waitForData } from '../support/wait-for-data';
 import type { Picture } from './contact-sheet';
 import type { Options } from './options';
@@ -58,10 +59,12 @@ export async function photograph(
       const overflow = await findOverflow(page);
 
       for (const colorScheme of options.scheme) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(150);
+        await switchScheme(page, colorScheme);
         const file = `${[tour.viewer, label, state, language, width, colorScheme].join('-')}.png`;
-        await page.screenshot({ path: `${folder}/${file}` });
+        await page.screenshot({
+          path: `${folder}/${file}`,
+          animations: 'disabled',
+        });
         pictures.push({
           heading: `${tour.viewer} · ${label} · ${state}`,
           caption: `${language} · ${width} px · ${colorScheme}`,

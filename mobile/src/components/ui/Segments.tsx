@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { makeStyles, radius, space, touchTarget } from '@/theme';
 import { ScrollRow } from './ScrollRow';
 import { Text } from './Text';
@@ -37,10 +37,11 @@ export function Segments<Value extends string>({
   const scroller = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const chosenOffset = offsets[value ?? ''] ?? 0;
+  const windowWidth = useWindowDimensions().width;
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, chosenOffset - leadIn) });
-  }, [chosenOffset]);
+  }, [chosenOffset, windowWidth]);
 
   const group = (
     <View
