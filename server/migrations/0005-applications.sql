@@ -73,6 +73,7 @@ create table bookings (
 );
 create index on bookings (application_id, date);
 create index on bookings (shift_id, date);
+create index on bookings (facility_id);
 create index on bookings (clinician_id, ends_at, id) include (status);
 create index on bookings (starts_at) where status = 'booked';
 
