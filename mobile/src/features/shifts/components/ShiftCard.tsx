@@ -1,5 +1,5 @@
 import type { FeedShift } from '@mendshift/contract/shifts';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -32,11 +32,23 @@ export function ShiftCard({
   hideSaved,
   ...card
 }: ShiftCardProps): ReactNode {
+  return (
+    <Card {...card}>
+      <Summary shift={shift} hideSaved={hideSaved} />
+    </Card>
+  );
+}
+
+/** A list redraws all of its rows as each page is asked for and arrives, which is in mid scroll. */
+const Summary = memo(function Summary({
+  shift,
+  hideSaved,
+}: Pick<ShiftCardProps, 'shift' | 'hideSaved'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
   return (
-    <Card {...card}>
+    <>
       <Row gap="md">
         <MatchRing match={shift.match} />
         <Stack gap="none" grow>
@@ -78,9 +90,9 @@ export function ShiftCard({
           <Tag tone="info" icon="bookmark" label={t('feed.card.saved')} />
         )}
       </Row>
-    </Card>
+    </>
   );
-}
+});
 
 function Pay({ shift }: { shift: FeedShift }): ReactNode {
   const { t } = useTranslation();
