@@ -4,10 +4,10 @@ import { myShiftsRoutes } from '@mendshift/contract/applications';
 import { profileRoutes } from '@mendshift/contract/clinicians';
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
-import { features } from '#features/index';
 import { migrate } from '#platform/db/migrate';
 import { createLog } from '#platform/log';
 import { test } from '#test';
+import { plainReads } from '#test/routes';
 import { World } from '#test/world';
 import { createEmptyDatabase } from '../../../dev/database';
 
@@ -28,15 +28,6 @@ const shape = `
   union select indexname from pg_indexes where schemaname = 'public'
   union select proname || prosrc from pg_proc where pronamespace = 'public'::regnamespace
   order by part`;
-
-const plainReads = features
-  .flatMap(({ routes = [] }) => routes.map(({ route }) => route))
-  .filter(
-    (route) =>
-      route.method === 'GET' &&
-      !route.params &&
-      route.query?.safeParse({}).success !== false,
-  );
 
 // Each dump is the demo data as that release stored it.
 test.for(readdirSync(folder))(
