@@ -22,16 +22,18 @@ async function receive(
   request: FastifyRequest,
 ): Promise<Omit<Upload, 'mime'> | undefined> {
   if (!request.isMultipart()) return undefined;
+  const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
     const part = await request.file();
     if (!part?.filename) return undefined;
     const name =
       nameField.safeParse(part.fields.name).data?.value ?? part.filename;
-    return { name, content: await part.toBuffer() };
+    const content = await part.toBuffer();
+    // toBuffer misses a file that is cut off exactly where a chunk ends.
+    if (part.file.truncated) throw new RequestFileTooLargeError();
+    return { name, content };
   } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    )
+    if (error instanceof RequestFileTooLargeError)
       throw new Refusal(413, 'file_too_large', {
         values: { megabytes: maxFileMegabytes },
       });
