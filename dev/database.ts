@@ -49,9 +49,9 @@ export async function databaseExists(name: string): Promise<boolean> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer(
-    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
-  );
+  const drop = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  // Only a superuser may force out autovacuum, which a plain drop asks to leave.
+  await administer(`${drop} with (force)`).catch(() => administer(drop));
 }
 
 export async function renameDatabase(from: string, to: string): Promise<void> {
