@@ -6,7 +6,6 @@ import { chat } from './chat/feature';
 import { clinicians } from './clinicians/feature';
 import { facilities } from './facilities/feature';
 import { files } from './files/feature';
-import { matching } from './matching/feature';
 import { notifications } from './notifications/feature';
 import { places } from './places/feature';
 import { preferences } from './preferences/feature';
@@ -25,7 +24,6 @@ export const features: Feature[] = [
   clinicians,
   facilities,
   preferences,
-  matching,
   shifts,
   applications,
   verification,

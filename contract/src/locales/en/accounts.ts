@@ -6,5 +6,3 @@ export const refusals = {
   deletion_timesheet_waiting:
     'A timesheet is waiting for your decision. Approve or reject it, then try again.',
 };
-
-export const problems = {};

@@ -31,5 +31,3 @@ export const refusals = {
   edit_drops_discipline:
     '{{name}} is booked as {{discipline}}. Release them first, or keep that discipline.',
 };
-
-export const problems = {};

@@ -3,5 +3,3 @@ export const refusals = {
   chat_needs_verification:
     'You can send messages once your account is verified.',
 };
-
-export const problems = {};

@@ -13,5 +13,3 @@ export const refusals = {
   photos_busy:
     "We're converting other photos right now. Try again in a minute.",
 };
-
-export const problems = {};

@@ -1,5 +1,3 @@
-export const refusals = {};
-
 export const problems = {
   state: 'Write a US state, like IL or Illinois.',
   zip: 'A ZIP code has five digits, like 60611.',

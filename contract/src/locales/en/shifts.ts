@@ -1,5 +1,3 @@
-export const refusals = {};
-
 export const problems = {
   break_fills_shift: 'The break must be shorter than the shift.',
   first_day_off: "The first day isn't one of the usual days.",

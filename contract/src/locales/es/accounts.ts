@@ -6,5 +6,3 @@ export const refusals = {
   deletion_timesheet_waiting:
     'Una hoja de horas espera tu decisión. Apruébala o recházala, y vuelve a intentarlo.',
 };
-
-export const problems = {};

@@ -34,5 +34,3 @@ export const refusals: typeof en.refusals = {
   edit_drops_discipline:
     '{{name}} tiene reserva como {{discipline}}. Libera su lugar primero o conserva esa disciplina.',
 };
-
-export const problems: typeof en.problems = {};

@@ -3,5 +3,3 @@ export const refusals = {
   chat_needs_verification:
     'Podrás enviar mensajes cuando tu cuenta esté verificada.',
 };
-
-export const problems = {};

@@ -16,5 +16,3 @@ export const refusals: typeof en.refusals = {
   photos_busy:
     'Estamos convirtiendo otras fotos. Inténtalo de nuevo en un minuto.',
 };
-
-export const problems: typeof en.problems = {};

@@ -1,7 +1,5 @@
 import type * as en from '../en/places';
 
-export const refusals: typeof en.refusals = {};
-
 export const problems: typeof en.problems = {
   state: 'Escribe un estado de EE. UU., como IL o Illinois.',
   zip: 'El código postal tiene cinco dígitos, como 60611.',

@@ -1,7 +1,5 @@
 import type * as en from '../en/shifts';
 
-export const refusals: typeof en.refusals = {};
-
 export const problems: typeof en.problems = {
   break_fills_shift: 'El descanso debe ser más corto que el turno.',
   first_day_off: 'El primer día no es uno de los días habituales.',
